@@ -1,0 +1,3 @@
+export { MapScreen } from './MapScreen';
+export { Sheet } from './Sheet';
+export { SheetTextInput } from './SheetTextInput';
