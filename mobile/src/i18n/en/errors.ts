@@ -1,0 +1,3 @@
+import type { errors as french } from '../fr/errors';
+
+export const errors: typeof french = {};

@@ -1,0 +1,11 @@
+export { admin } from './admin';
+export { auth } from './auth';
+export { common } from './common';
+export { driver } from './driver';
+export { errors } from './errors';
+export { home } from './home';
+export { ordering } from './ordering';
+export { orders } from './orders';
+export { profile } from './profile';
+export { support } from './support';
+export { tracking } from './tracking';

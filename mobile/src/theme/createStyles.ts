@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { type Theme, themes, useTheme } from './useTheme';
+
+/** Builds one style sheet per colour scheme and returns the hook that selects the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
+  return function useStyles() {
+    return styleSheets[useTheme().scheme];
+  };
+}
