@@ -16,12 +16,12 @@ class SetupError(Exception):
     """A fault of the developer's machine; the message is one line that includes the fix."""
 
 
-def get_database_name(database_url: str) -> str:
+def check_database_name(database_url: str) -> str:
     """Return the database's name, refusing any that might hold real data."""
     name = make_url(database_url).database or ""
     if not name.endswith(DATABASE_NAME_SUFFIXES):
         raise SetupError(
-            f"Database {name!r} is refused: set DATABASE_URL to one whose name ends in _dev or _test."
+            f"Database {name!r} is refused: set DATABASE_URL to a name ending in _dev or _test."
         )
     return name
 
@@ -53,14 +53,14 @@ async def connect_to_server(database_url: str) -> AsyncIterator[asyncpg.Connecti
 
 async def create_database(database_url: str) -> None:
     """Create the database unless it exists."""
-    name = get_database_name(database_url)
+    name = check_database_name(database_url)
     async with connect_to_server(database_url) as connection:
         if not await connection.fetchval("SELECT true FROM pg_database WHERE datname = $1", name):
             await connection.execute(f"CREATE DATABASE {quote_identifier(name)}")
 
 
 async def drop_database(database_url: str) -> None:
-    name = get_database_name(database_url)
+    name = check_database_name(database_url)
     async with connect_to_server(database_url) as connection:
         await connection.execute(f"DROP DATABASE IF EXISTS {quote_identifier(name)} WITH (FORCE)")
 

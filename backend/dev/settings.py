@@ -1,6 +1,7 @@
 """Defaults for a developer's machine. An environment variable of the same name overrides each."""
 
 from ipaddress import IPv4Address
+from pathlib import Path
 from socket import AF_INET
 from typing import Annotated, Literal
 
@@ -85,5 +86,8 @@ class DevSettings(Settings):
     operator_address: str = "1 rue de la République, 69001 Lyon"
     operator_siret: str = "12345678200010"
     operator_vat_number: str = "FR11123456782"
+
+    # Holds the fake payment gateway's records.
+    gateway_directory: Path = Path(__file__).parents[1] / ".gateway"
 
     log_level: Literal["debug", "info", "warning", "error"] = "warning"
