@@ -1,0 +1,20 @@
+from datetime import datetime
+from typing import Any
+
+from cabriole.core.schemas import ApiModel
+from cabriole.customers.schemas import Profile, SavedAddressView
+from cabriole.receipts.schemas import ReceiptView
+
+
+class ExportedReceipt(ReceiptView):
+    order_reference: str
+    customer_name: str
+
+
+class PersonalData(ApiModel):
+    exported_at: datetime
+    account_created_at: datetime
+    profile: Profile
+    saved_addresses: list[SavedAddressView]
+    orders: list[Any]
+    receipts: list[ExportedReceipt]
