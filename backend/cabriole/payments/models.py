@@ -70,7 +70,8 @@ class Bill(Leased, Base):
     __table_args__ = (
         create_due_index("bills"),
         Index(
-            "ix_bills_first_failed_at",
+            "ix_bills_failed",
+            "status",
             "first_failed_at",
             "order_id",
             postgresql_where=text("first_failed_at IS NOT NULL"),

@@ -60,6 +60,10 @@ class Receipt(Base):
     def vat_cents(self) -> int:
         return self.total_cents - self.net_cents
 
+    @property
+    def filename(self) -> str:
+        return f"{self.number}.pdf"
+
 
 class ReceiptCounter(Base):
     """A sequence would leave gaps on rollback; this row rolls back with its receipt."""

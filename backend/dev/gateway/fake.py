@@ -18,11 +18,10 @@ from cabriole.adapters.payment_gateway import (
     SavedCard,
 )
 from cabriole.payments.cards import replace_card
+from dev.gateway.card_page import CARD_PAGE_PATH
 from dev.gateway.cards import APPROVED_CARD
 from dev.gateway.processor import MissingRecordError, Processor
 from dev.gateway.store import CardRecord, PaymentRecord
-
-CARD_PAGE_PATH = "/dev/card"
 
 Operation = Literal[
     "create_card_setup",
