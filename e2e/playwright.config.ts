@@ -14,10 +14,8 @@ import {
 } from './fixtures/environment';
 import { selectVariants } from './fixtures/screenshots';
 
-const {
-  DATABASE_URL = 'postgresql://postgres:postgres@127.0.0.1:5432',
-  REDIS_URL = 'redis://127.0.0.1:6379',
-} = process.env;
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://postgres:postgres@127.0.0.1:5432';
+const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379';
 
 const TEST_SERVERS: PlaywrightTestConfig['webServer'] = [
   {

@@ -43,9 +43,11 @@ async def wait_for_signal() -> None:
 
 async def stop_processes(processes: Sequence[asyncio.subprocess.Process]) -> None:
     """Ask each process to stop, then kill any process or descendant that outlives the timeout."""
-    descendants = psutil.Process().children(recursive=True)
-    for process in processes:
-        with suppress(ProcessLookupError):
+    descendants: list[psutil.Process] = []
+    for process in (process for process in processes if process.returncode is None):
+        with suppress(ProcessLookupError, psutil.NoSuchProcess):
+            parent = psutil.Process(process.pid)
+            descendants += [parent, *parent.children(recursive=True)]
             process.terminate()
     with suppress(TimeoutError):
         async with asyncio.timeout(STOP_TIMEOUT_S):

@@ -1,16 +1,8 @@
 import asyncio
-from re import findall
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-from dev.mail.store import MailStore, ReceivedMail, parse_mail
-
-
-def describe_mail(mail: ReceivedMail) -> str:
-    summary = f"Mail to {mail.recipient}: {mail.subject}"
-    if mail.code:
-        return f"{summary} (code {mail.code})"
-    return " ".join([summary, *findall(r"https?://\S+", mail.text)[:1]])
+from dev.mail.store import MailStore, parse_mail
 
 
 class MailHandler:
@@ -22,7 +14,7 @@ class MailHandler:
         for recipient in envelope.rcpt_tos:
             mail = parse_mail(recipient, envelope.original_content or b"")
             await self.store.add_mail(mail)
-            print(describe_mail(mail), flush=True)
+            print(f"Mail to {mail.recipient}: {mail.subject}", flush=True)
         return "250 OK"
 
 

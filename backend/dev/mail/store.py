@@ -13,7 +13,8 @@ from cabriole.core.schemas import ApiModel
 
 MAX_MESSAGE_COUNT = 100
 RETENTION_S = 24 * 60 * 60
-ONE_TIME_CODE_PATTERN = r"(?m)(?:^|\s)(\d{6})(?:[.\s]|$)"
+# The subject of an email that carries a one-time code starts with it.
+ONE_TIME_CODE_PATTERN = r"^(\d{6})\b"
 
 
 class MailAttachment(ApiModel):
@@ -47,12 +48,11 @@ def convert_attachment(part: EmailMessage) -> MailAttachment:
 def parse_mail(recipient: str, content: bytes) -> ReceivedMail:
     message = message_from_bytes(content, policy=policy.default)
     subject = str(message["Subject"])
-    text = get_body_content(message, "plain")
-    code_match = search(ONE_TIME_CODE_PATTERN, f"{subject}\n{text}")
+    code_match = search(ONE_TIME_CODE_PATTERN, subject)
     return ReceivedMail(
         recipient=recipient.lower(),
         subject=subject,
-        text=text,
+        text=get_body_content(message, "plain"),
         html=get_body_content(message, "html"),
         code=code_match[1] if code_match else None,
         attachments=[convert_attachment(part) for part in message.walk() if part.is_attachment()],
