@@ -10,7 +10,13 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: 'outlined' | 'floating' | 'accent' | 'plain';
 }
 
-export function IconButton({ icon, label, variant = 'outlined', style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'outlined',
+  style,
+  ...props
+}: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...props}>

@@ -1,1 +1,62 @@
-export const auth = {};
+export const auth = {
+  welcome: {
+    title: 'Bienvenue',
+    tagline: 'Le cyclo électrique qui vous emmène, vous ou vos colis.',
+    ecologicalTitle: 'Écologique',
+    ecologicalText: 'Aucun gaz d’échappement',
+    fastTitle: 'Rapide',
+    fastText: 'Par les pistes cyclables',
+    economicalTitle: 'Économique',
+    economicalText: 'Un prix fixe, connu avant de partir',
+    signUp: 'Créer un compte',
+    signIn: 'Se connecter',
+  },
+  fields: {
+    firstName: 'Prénom',
+    lastName: 'Nom',
+    phone: 'Téléphone',
+    phoneHint: 'Votre conducteur l’utilise pour vous joindre.',
+    email: 'E-mail',
+    password: 'Mot de passe',
+    newPassword: 'Nouveau mot de passe',
+    currentPassword: 'Mot de passe actuel',
+    passwordHint: '10 caractères au moins.',
+  },
+  signIn: {
+    title: 'Connexion',
+    submit: 'Se connecter',
+    useCode: 'Recevoir un code par e-mail',
+    forgotPassword: 'Mot de passe oublié ?',
+  },
+  signUp: {
+    title: 'Créer un compte',
+    submit: 'Continuer',
+    nextSteps: 'Nous confirmons votre e-mail par un code, puis vous pourrez ajouter une carte.',
+    hasAccount: 'J’ai déjà un compte',
+  },
+  codeSignIn: {
+    title: 'Connexion par code',
+    intro: 'Pas besoin de mot de passe : nous vous envoyons un code à 6 chiffres.',
+  },
+  resetPassword: {
+    title: 'Mot de passe oublié',
+    intro: 'Nous vous envoyons un code pour choisir un nouveau mot de passe.',
+    submit: 'Enregistrer et se connecter',
+  },
+  invitation: {
+    title: 'Rejoindre l’équipe',
+    intro:
+      'Saisissez l’e-mail qui a reçu l’invitation. Un code vous permettra de choisir votre mot de passe.',
+  },
+  code: {
+    request: 'Recevoir le code',
+    title: 'Saisissez le code',
+    label: 'Code à 6 chiffres',
+    sentTo: 'Consultez la boîte de réception de {{email}}. Le code est valable 10 minutes.',
+    incomplete: 'Saisissez les 6 chiffres.',
+    submit: 'Valider',
+    resend: 'Renvoyer le code',
+    resendIn: 'Renvoyer le code dans {{seconds}} s',
+    resent: 'Un nouveau code a été envoyé.',
+  },
+};

@@ -1,1 +1,60 @@
-export const profile = {};
+export const profile = {
+  title: 'Profil',
+  dataSection: 'Vos données',
+  details: {
+    title: 'Nom et téléphone',
+    saved: 'Profil enregistré.',
+  },
+  settings: {
+    language: 'Langue',
+    theme: 'Thème',
+    themes: {
+      system: 'Auto',
+      light: 'Clair',
+      dark: 'Sombre',
+    },
+    languageNotSaved: 'La langue de vos e-mails n’a pas pu être modifiée.',
+  },
+  password: {
+    title: 'Changer de mot de passe',
+    intro: 'Vos autres appareils seront déconnectés.',
+    saved: 'Mot de passe modifié.',
+  },
+  card: {
+    title: 'Carte bancaire',
+    none: 'Aucune carte enregistrée',
+    genericBrand: 'Carte',
+    addHeading: 'Une carte, une seule fois',
+    savedHeading: 'Votre carte est enregistrée',
+    automatic: 'Chaque commande est réglée automatiquement, au prix annoncé.',
+    secure: 'Vous la saisissez sur la page sécurisée de notre prestataire de paiement.',
+    confidential: 'Cabriole ne voit jamais son numéro complet.',
+    add: 'Ajouter une carte',
+    replace: 'Remplacer la carte',
+    saved: 'Carte enregistrée.',
+  },
+  export: {
+    title: 'Exporter mes données',
+    subtitle: 'Profil, adresses et commandes',
+    fileName: 'cabriole-mes-donnees.json',
+  },
+  deletion: {
+    title: 'Supprimer mon compte',
+    intro: 'La suppression est définitive.',
+    erased: 'Vos nom, téléphone, e-mail, adresses et trajets sont effacés.',
+    card: 'Votre carte est supprimée chez notre prestataire de paiement.',
+    receipts: 'Les reçus déjà émis sont conservés pour la comptabilité.',
+    confirmTitle: 'Supprimer votre compte ?',
+    confirmMessage: 'Vous ne pourrez pas revenir en arrière.',
+    confirm: 'Supprimer définitivement',
+    blocked: 'Suppression impossible pour l’instant',
+    viewOrders: 'Voir mes commandes',
+    updateCard: 'Mettre à jour ma carte',
+    done: 'Votre compte a été supprimé.',
+  },
+  webConsole: {
+    title: 'La console s’ouvre sur ordinateur',
+    message: 'Connectez-vous avec ce compte dans un navigateur pour gérer les commandes.',
+    share: 'Partager l’adresse',
+  },
+};

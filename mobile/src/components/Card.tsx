@@ -1,0 +1,12 @@
+import { View, type ViewProps } from 'react-native';
+
+import { createStyles, radius, spacing } from '@/theme';
+
+export function Card({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  return <View style={[styles.card, style]} {...props} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.card },
+}));
