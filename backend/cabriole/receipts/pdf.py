@@ -4,11 +4,12 @@ import unicodedata
 from datetime import datetime
 from decimal import Decimal
 from pathlib import Path
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 from babel.dates import format_date
 from babel.numbers import format_currency, format_percent
 from fpdf import FPDF, Align
+from fpdf.fonts import TTFFont
 
 from cabriole.core.clock import get_paris_date
 from cabriole.pricing.schemas import PriceLine, PriceLineKind
@@ -17,6 +18,7 @@ from cabriole.receipts.models import Receipt, ReceiptKind
 from cabriole.receipts.wording import WORDINGS
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
+LOGO_PATH = Path(__file__).parent / "logo.svg"
 FONT_FAMILY = "Geologica"
 
 TEXT_COLOR = "#16201B"
@@ -32,6 +34,7 @@ SECOND_COLUMN = 110
 COLUMN_WIDTH = 80
 FOOTER_TOP = 268
 CORNER_RADIUS = 4
+LOGO_SIZE = 15
 
 
 class TextStyle(NamedTuple):
@@ -65,6 +68,8 @@ class ReceiptDocument:
         # With a fixed date, every rendering of a receipt has the same bytes.
         self.pdf.set_creation_date(receipt.issued_at)
         self.pdf.set_auto_page_break(False)
+        # fpdf2 would replace "{nb}" in a name with the page count.
+        self.pdf.alias_nb_pages("")
         self.pdf.c_margin = 0
         self.pdf.add_page()
 
@@ -77,7 +82,7 @@ class ReceiptDocument:
 
     def replace_missing_glyphs(self, text: str) -> str:
         """Geologica covers Latin, Greek and Cyrillic, and lacks the narrow no-break space."""
-        code_points = self.pdf.fonts[FONT_FAMILY.lower()].cmap
+        code_points = cast(TTFFont, self.pdf.current_font).cmap
         text = " ".join(unicodedata.normalize("NFC", text).split())
         return "".join(character if ord(character) in code_points else "?" for character in text)
 
@@ -112,8 +117,9 @@ class ReceiptDocument:
     def draw_header(self) -> None:
         self.pdf.set_fill_color(ACCENT_COLOR)
         self.pdf.rect(0, 0, self.pdf.w, 4, style="F")
-        self.pdf.set_y(MARGIN)
-        self.draw_text("Cabriole", BRAND)
+        self.pdf.image(LOGO_PATH, MARGIN, MARGIN - 2, LOGO_SIZE, LOGO_SIZE)
+        self.pdf.set_y(MARGIN + 1)
+        self.draw_text("Cabriole", BRAND, MARGIN + LOGO_SIZE + 3)
         self.pdf.set_y(MARGIN)
         self.draw_text(self.wording.titles[self.receipt.kind], TITLE, align=Align.R)
         self.draw_text(self.receipt.number, BODY, align=Align.R)

@@ -47,7 +47,7 @@ FRENCH = Wording(
         OrderType.RIDE: "Course",
         OrderType.CHILD: "Accompagnement d’enfant",
         OrderType.DELIVERY: "Livraison",
-        OrderType.PICKUP: "Retrait de colis",
+        OrderType.PICKUP: "Collecte",
         OrderType.TOUR: "Visite guidée",
     },
     lines={
@@ -93,8 +93,8 @@ ENGLISH = Wording(
         OrderType.RIDE: "Ride",
         OrderType.CHILD: "Child escort",
         OrderType.DELIVERY: "Delivery",
-        OrderType.PICKUP: "Parcel pickup",
-        OrderType.TOUR: "Guided tour",
+        OrderType.PICKUP: "Pickup",
+        OrderType.TOUR: "Tour",
     },
     lines={
         PriceLineKind.BASE: "Base fare",

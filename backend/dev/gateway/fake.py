@@ -113,7 +113,7 @@ class FakePaymentGateway:
         if setup is None:
             return CardSetupResult(Outcome.FAILED)
         card = self.processor.get_card(setup.token)
-        return CardSetupResult(setup.status, card and convert_card(card))
+        return CardSetupResult(setup.status, convert_card(card) if card else None)
 
     async def authorize_payment(
         self, payment_id: UUID, customer_id: UUID, token: str, amount_cents: int
@@ -140,7 +140,7 @@ class FakePaymentGateway:
     async def get_payment(self, payment_id: UUID) -> GatewayPayment | None:
         async with self.simulate_network("get_payment") as fault:
             payment = self.processor.get_payment(str(payment_id))
-        return payment and convert_payment(payment, fault)
+        return convert_payment(payment, fault) if payment else None
 
     async def refund_payment(self, refund_id: UUID, payment_id: UUID, amount_cents: int) -> Outcome:
         async with self.simulate_network("refund_payment") as fault:
@@ -153,7 +153,7 @@ class FakePaymentGateway:
     async def get_refund(self, refund_id: UUID) -> Outcome | None:
         async with self.simulate_network("get_refund"):
             refund = self.processor.get_refund(str(refund_id))
-        return refund and refund.status
+        return refund.status if refund else None
 
     async def delete_token(self, token: str) -> None:
         async with self.simulate_network("delete_token"):

@@ -15,6 +15,7 @@ from cabriole.core.clock import get_current_time
 from dev.gateway import cards
 from dev.gateway.store import (
     CardRecord,
+    CustomerRecord,
     PaymentRecord,
     RefundRecord,
     SetupRecord,
@@ -81,6 +82,12 @@ def store_card(transaction: Transaction, customer_id: UUID, number: str) -> Card
 class Processor:
     def __init__(self, state_path: Path) -> None:
         self.store = Store(state_path)
+
+    def create_customer(self, customer_id: UUID) -> None:
+        with self.store.begin_transaction() as transaction:
+            if transaction.get_record(CustomerRecord, customer_id):
+                raise ProcessorError(400, "IR_12", f"Customer {customer_id} already exists")
+            transaction.save_record(CustomerRecord(id=str(customer_id)))
 
     def create_card(self, customer_id: UUID, number: str) -> CardRecord:
         with self.store.begin_transaction() as transaction:

@@ -23,6 +23,10 @@ class Record(BaseModel):
     id: str
 
 
+class CustomerRecord(Record):
+    pass
+
+
 class SetupRecord(Record):
     customer_id: UUID
     return_url: str

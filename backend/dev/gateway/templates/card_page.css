@@ -83,6 +83,7 @@ button:active, a:active { opacity: 0.8; }
 .caption { color: var(--secondary); font-size: 12px; line-height: 16px; text-align: center; }
 .primary, .link { display: grid; place-items: center; font-weight: 600; text-decoration: none; }
 .primary { min-height: 56px; margin-top: 8px; border-radius: 20px; background: var(--accent); color: var(--on-accent); }
+a.primary { margin-top: 24px; }
 .link { min-height: 44px; color: var(--accent); }
 .test-card { display: grid; padding: 10px 16px; border-radius: 16px; background: var(--surface); text-align: left; }
 .test-card strong { font-weight: 600; }
