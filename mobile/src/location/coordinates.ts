@@ -24,3 +24,8 @@ export function isSamePosition(first: Coordinates, second: Coordinates): boolean
 export function toAddress({ address, lat, lon }: Address): Address {
   return { address, lat, lon };
 }
+
+/** Returns `position` as query parameters. Without `position`, the query must be disabled. */
+export function toPointQuery(position: Coordinates | null | undefined): Coordinates {
+  return { lat: position?.lat ?? NaN, lon: position?.lon ?? NaN };
+}

@@ -42,10 +42,16 @@ interface OrderDraftState {
   draft: OrderDraft;
   /** The device's position, reverse-geocoded. */
   deviceAddress: Address | null;
+  /** The city chosen in the picker, which takes precedence over the device's position. */
+  selectedCityId: string | null;
+  /** Also clears the addresses, which belong to the previous city. */
+  selectCity: (cityId: string) => void;
   updateDraft: (changes: Partial<OrderDraft>) => void;
   setAddress: (field: AddressField, address: Address) => void;
   /** Also prefills the customer's own address, unless the customer has chosen another one. */
   setDeviceAddress: (address: Address) => void;
+  /** Also empties the customer's own address if it was prefilled: they may have moved since. */
+  clearDeviceAddress: () => void;
   setOrderType: (type: OrderType, customer?: CustomerContact) => void;
   /** Replaces the draft with an immediate ride from the customer's own address to `dropoff`. */
   startRide: (dropoff: Address) => void;
@@ -74,6 +80,11 @@ const EMPTY_DRAFT: OrderDraft = {
 /** Returns the field that holds the customer's own address: a Pickup order ends there. */
 export function getOwnAddressField(type: OrderType): AddressField {
   return type === 'pickup' ? 'dropoff' : 'pickup';
+}
+
+function isOwnAddress(draft: OrderDraft, address: Address | null): boolean {
+  const ownAddress = draft[getOwnAddressField(draft.type)];
+  return ownAddress !== null && address !== null && isSamePosition(ownAddress, address);
 }
 
 function changeOrderType(draft: OrderDraft, type: OrderType, customer?: CustomerContact) {
@@ -110,16 +121,22 @@ function copyOrder(order: PastOrder): OrderDraft {
 export const useOrderDraftStore = create<OrderDraftState>()((set, get) => ({
   draft: EMPTY_DRAFT,
   deviceAddress: null,
+  selectedCityId: null,
+  selectCity: (selectedCityId) =>
+    set(({ draft }) => ({ selectedCityId, draft: { ...draft, pickup: null, dropoff: null } })),
   updateDraft: (changes) => set(({ draft }) => ({ draft: { ...draft, ...changes } })),
   setAddress: (field, address) => get().updateDraft({ [field]: toAddress(address) }),
   setDeviceAddress(address) {
-    const { draft, deviceAddress, setAddress } = get();
+    const { draft, deviceAddress, selectedCityId, setAddress } = get();
     const field = getOwnAddressField(draft.type);
-    const ownAddress = draft[field];
-    if (!ownAddress || (deviceAddress && isSamePosition(ownAddress, deviceAddress))) {
-      setAddress(field, address);
-    }
+    const isEmpty = draft[field] === null && selectedCityId === null;
+    if (isEmpty || isOwnAddress(draft, deviceAddress)) setAddress(field, address);
     set({ deviceAddress: toAddress(address) });
+  },
+  clearDeviceAddress() {
+    const { draft, deviceAddress, updateDraft } = get();
+    if (isOwnAddress(draft, deviceAddress)) updateDraft({ [getOwnAddressField(draft.type)]: null });
+    set({ deviceAddress: null });
   },
   setOrderType: (type, customer) =>
     set(({ draft }) => ({ draft: changeOrderType(draft, type, customer) })),
@@ -132,7 +149,8 @@ export const useOrderDraftStore = create<OrderDraftState>()((set, get) => ({
       },
     })),
   loadOrder: (order) => set({ draft: copyOrder(order) }),
-  resetDraft: () => set(({ deviceAddress }) => ({ draft: { ...EMPTY_DRAFT, pickup: deviceAddress } })),
+  resetDraft: () =>
+    set(({ deviceAddress }) => ({ draft: { ...EMPTY_DRAFT, pickup: deviceAddress } })),
 }));
 
 // An expired session keeps the draft; a sign-in by another user then ends with `userChanged`.
@@ -166,6 +184,11 @@ function getTypeFields(draft: OrderDraft): Partial<QuoteRequest> {
         recipientPhone: omitIfBlank(draft.recipientPhone),
       };
   }
+}
+
+export function findMissingAddressField(draft: OrderDraft): AddressField | null {
+  if (!draft.pickup) return 'pickup';
+  return draft.dropoff || draft.type === 'tour' ? null : 'dropoff';
 }
 
 /** Returns the body of `POST /quotes` for `draft.type`, or null while an address is missing. */

@@ -38,7 +38,7 @@ export function RouteLine({ geometry }: RouteLineProps) {
   );
 }
 
-export function ZonePolygon({ zone }: ZonePolygonProps) {
+export function ZonePolygon({ zone, isFilled = true }: ZonePolygonProps) {
   const { colors } = useTheme();
   const polygons = useMemo(
     () =>
@@ -54,7 +54,7 @@ export function ZonePolygon({ zone }: ZonePolygonProps) {
       holes={holes}
       strokeColor={colors.accent}
       strokeWidth={ZONE_OUTLINE_WIDTH}
-      fillColor={`${colors.accent}${ZONE_FILL_HEX_ALPHA}`}
+      fillColor={isFilled ? `${colors.accent}${ZONE_FILL_HEX_ALPHA}` : 'transparent'}
       testID="zone-polygon"
     />
   ));

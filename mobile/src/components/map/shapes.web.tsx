@@ -15,8 +15,7 @@ import { MapLibreContext, OVERLAY_PREFIX } from './maplibre';
 import type { RouteLineProps, ZonePolygonProps } from './types';
 
 type OverlayLayer =
-  | Omit<LineLayerSpecification, 'id' | 'source'>
-  | Omit<FillLayerSpecification, 'id' | 'source'>;
+  Omit<LineLayerSpecification, 'id' | 'source'> | Omit<FillLayerSpecification, 'id' | 'source'>;
 
 function buildLineLayer(color: string, width: number): OverlayLayer {
   return {
@@ -33,10 +32,14 @@ function buildRouteLayers(colors: Colors): OverlayLayer[] {
   ];
 }
 
+function buildOutlineLayers(colors: Colors): OverlayLayer[] {
+  return [buildLineLayer(colors.accent, ZONE_OUTLINE_WIDTH)];
+}
+
 function buildZoneLayers(colors: Colors): OverlayLayer[] {
   return [
     { type: 'fill', paint: { 'fill-color': colors.accent, 'fill-opacity': ZONE_FILL_OPACITY } },
-    buildLineLayer(colors.accent, ZONE_OUTLINE_WIDTH),
+    ...buildOutlineLayers(colors),
   ];
 }
 
@@ -69,7 +72,7 @@ export function RouteLine({ geometry }: RouteLineProps) {
   return null;
 }
 
-export function ZonePolygon({ zone }: ZonePolygonProps) {
-  useOverlay(zone, buildZoneLayers);
+export function ZonePolygon({ zone, isFilled = true }: ZonePolygonProps) {
+  useOverlay(zone, isFilled ? buildZoneLayers : buildOutlineLayers);
   return null;
 }

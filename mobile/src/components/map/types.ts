@@ -56,4 +56,6 @@ export interface RouteLineProps {
 
 export interface ZonePolygonProps {
   zone: Zone;
+  /** False draws the outline only, for a map zoomed inside `zone`. */
+  isFilled?: boolean;
 }
