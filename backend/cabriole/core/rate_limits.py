@@ -36,7 +36,9 @@ class RateLimiter:
         self.shared_counter = FixedWindowRateLimiter(storage)
         self.local_counter = FixedWindowRateLimiter(MemoryStorage())
 
-    async def enforce_limit(self, limit: RateLimit, key: object, *, is_counted: bool = True) -> None:
+    async def enforce_limit(
+        self, limit: RateLimit, key: object, *, is_counted: bool = True
+    ) -> None:
         """Raise RateLimitedError once `key` has used the allowance.
 
         With `is_counted` false the call only checks, for limits that count failures alone.

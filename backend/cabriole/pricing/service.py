@@ -61,7 +61,9 @@ def calculate_price(
     discount_cents = calculate_discount(quote_cents, discount)
     amounts[PriceLineKind.DISCOUNT] = -discount_cents
     return Price(
-        lines=[PriceLine(kind=kind, amount_cents=cents) for kind, cents in amounts.items() if cents],
+        lines=[
+            PriceLine(kind=kind, amount_cents=cents) for kind, cents in amounts.items() if cents
+        ],
         quote_cents=quote_cents,
         discount_cents=discount_cents,
         total_cents=quote_cents - discount_cents,

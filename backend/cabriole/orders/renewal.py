@@ -1,0 +1,105 @@
+"""Renewal of a scheduled order's card authorization once the order is due."""
+
+import asyncio
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import structlog
+from sqlalchemy import or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cabriole.core.clock import get_current_time
+from cabriole.core.context import Context
+from cabriole.customers.models import Customer
+from cabriole.notifications.messages import AuthorizationDeclinedMessage
+from cabriole.notifications.service import notify_user
+from cabriole.orders.enums import AuthorizationStatus, TimelineEventKind
+from cabriole.orders.lifecycle import lock_order
+from cabriole.orders.models import IS_OPEN, Order
+from cabriole.orders.timeline import add_timeline_event, announce_order_change, create_digest
+from cabriole.payments.bills import adopt_authorization, authorize_bill, is_authorization_valid
+from cabriole.payments.errors import CardDeclinedError, CardRequiredError, PaymentUnavailableError
+
+logger = structlog.get_logger()
+
+# Long enough for the search, the approach and the longest tour.
+REQUIRED_VALIDITY = timedelta(hours=6)
+GATEWAY_LEASE = timedelta(seconds=90)
+BATCH_SIZE = 20
+
+
+async def claim_due_orders(context: Context, now: datetime) -> list[tuple[UUID, int]]:
+    has_new_card = (Order.authorization_status == AuthorizationStatus.DECLINED) & (
+        Customer.card_saved_at > Order.authorization_checked_at
+    )
+    due_order_ids = (
+        select(Order.id)
+        .join(Customer, Customer.id == Order.customer_id)
+        .where(
+            IS_OPEN,
+            Order.dispatch_at <= now,
+            or_(Order.authorization_status == AuthorizationStatus.UNVERIFIED, has_new_card),
+            or_(Order.locked_until.is_(None), Order.locked_until < now),
+        )
+        .limit(BATCH_SIZE)
+        .with_for_update(of=Order, skip_locked=True, key_share=True)
+    )
+    result = await context.database.execute(
+        update(Order)
+        .where(Order.id.in_(due_order_ids))
+        .values(locked_until=now + GATEWAY_LEASE)
+        .returning(Order.id, Order.total_cents)
+    )
+    return [(row.id, row.total_cents) for row in result]
+
+
+async def lock_unchanged_order(
+    session: AsyncSession, order_id: UUID, total_cents: int
+) -> Order | None:
+    """End the lease; return the order unless it ended or was repriced during the gateway call."""
+    order = await lock_order(session, order_id)
+    order.locked_until = None
+    return order if order.ended_at is None and order.total_cents == total_cents else None
+
+
+async def record_decline(
+    context: Context, order_id: UUID, total_cents: int, attempted_at: datetime
+) -> None:
+    async with context.begin_transaction() as session:
+        if order := await lock_unchanged_order(session, order_id, total_cents):
+            order.authorization_status = AuthorizationStatus.DECLINED
+            order.authorization_checked_at = attempted_at
+            add_timeline_event(session, order, TimelineEventKind.AUTHORIZATION_DECLINED)
+            announce_order_change(session, order)
+            message = AuthorizationDeclinedMessage(order=create_digest(order))
+            await notify_user(session, order.customer_id, message)
+
+
+async def renew_authorization(context: Context, order_id: UUID, total_cents: int) -> None:
+    now = get_current_time()
+    async with context.begin_transaction() as session:
+        is_valid = total_cents == 0 or await is_authorization_valid(
+            session, order_id, total_cents, now + REQUIRED_VALIDITY
+        )
+    try:
+        payment_id = None if is_valid else await authorize_bill(context, order_id, total_cents)
+    except (CardDeclinedError, CardRequiredError):
+        await record_decline(context, order_id, total_cents, now)
+        return
+    except PaymentUnavailableError:
+        # The lease runs out and the next run tries again.
+        logger.warning("renewal_postponed", order_id=str(order_id))
+        return
+
+    async with context.begin_transaction() as session:
+        if order := await lock_unchanged_order(session, order_id, total_cents):
+            order.authorization_status = AuthorizationStatus.VALID
+            announce_order_change(session, order)
+            if not is_valid:
+                await adopt_authorization(session, order_id, payment_id)
+                add_timeline_event(session, order, TimelineEventKind.AUTHORIZATION_RENEWED)
+
+
+async def renew_authorizations(context: Context) -> None:
+    claims = await claim_due_orders(context, get_current_time())
+    await asyncio.gather(*(renew_authorization(context, *claim) for claim in claims))

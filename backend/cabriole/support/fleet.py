@@ -1,0 +1,99 @@
+"""Drivers as the console sees them."""
+
+from uuid import UUID
+
+import structlog
+from sqlalchemy import select
+
+from cabriole.adapters.coordinates import Coordinates
+from cabriole.adapters.router import RoutingError
+from cabriole.core.clock import get_current_time
+from cabriole.core.context import Context
+from cabriole.drivers.models import Driver
+from cabriole.drivers.positions import rank_by_distance
+from cabriole.orders.assignments import IS_DRIVER_AVAILABLE
+from cabriole.orders.errors import create_order_not_found_error
+from cabriole.orders.estimates import estimate_travel_time
+from cabriole.orders.models import IS_CONFIRMED, Order
+from cabriole.support.schemas import DriverCandidate, FleetDriver
+from cabriole.users.models import User
+
+logger = structlog.get_logger()
+
+ROUTED_CANDIDATE_COUNT = 20
+
+SELECT_DRIVERS = (
+    select(
+        Driver,
+        User.first_name,
+        User.last_name,
+        User.phone,
+        Order.id.label("active_order_id"),
+        Order.order_reference.label("active_order_reference"),
+    )
+    .select_from(Driver)
+    .join(User, User.id == Driver.id)
+    .outerjoin(Order, (Order.driver_id == Driver.id) & Order.is_active)
+    .where(User.is_active)
+)
+
+
+async def list_fleet_drivers(
+    context: Context, city_id: UUID | None, is_on_duty_only: bool
+) -> list[FleetDriver]:
+    statement = SELECT_DRIVERS.order_by(Driver.on_duty.desc(), User.first_name, Driver.id)
+    if city_id is not None:
+        statement = statement.where(Driver.city_id == city_id)
+    if is_on_duty_only:
+        statement = statement.where(Driver.on_duty)
+    return [FleetDriver.model_validate(row) for row in await context.database.execute(statement)]
+
+
+async def get_travel_times(
+    context: Context, origins: list[Coordinates], pickup: Coordinates
+) -> list[int]:
+    """Route the first origins, and estimate the rest and whatever the router cannot answer."""
+    travel_times = [estimate_travel_time(origin, pickup) for origin in origins]
+    if not origins:
+        return travel_times
+    try:
+        routed_times = await context.adapters.router.get_travel_times(
+            origins[:ROUTED_CANDIDATE_COUNT], pickup
+        )
+    except RoutingError:
+        logger.warning("travel_times_estimated")
+        return travel_times
+    for index, routed_time in enumerate(routed_times):
+        if routed_time is not None:
+            travel_times[index] = routed_time
+    return travel_times
+
+
+async def list_driver_candidates(context: Context, order_id: UUID) -> list[DriverCandidate]:
+    """Return the drivers who can be assigned, by travel time, those without a position last."""
+    result = await context.database.execute(select(Order).where(Order.id == order_id, IS_CONFIRMED))
+    order = result.one_or_none()
+    if order is None:
+        raise create_order_not_found_error(order_id)
+    pickup = Coordinates(order.pickup_lat, order.pickup_lon)
+    statement = SELECT_DRIVERS.where(
+        Driver.city_id == order.city_id, Driver.id.is_distinct_from(order.driver_id)
+    ).order_by(rank_by_distance(pickup).nulls_last(), User.first_name)
+    if order.dispatch_at <= get_current_time():
+        statement = statement.where(IS_DRIVER_AVAILABLE)
+    drivers = (await context.database.execute(statement)).all()
+
+    located_drivers = [driver for driver in drivers if driver.last_fix_at is not None]
+    origins = [Coordinates(driver.last_lat, driver.last_lon) for driver in located_drivers]
+    travel_times = await get_travel_times(context, origins, pickup)
+    times_by_driver_id = {
+        driver.id: travel_time
+        for driver, travel_time in zip(located_drivers, travel_times, strict=True)
+    }
+    candidates = [
+        DriverCandidate(**driver._asdict(), travel_time_s=times_by_driver_id.get(driver.id))
+        for driver in drivers
+    ]
+    return sorted(
+        candidates, key=lambda driver: (driver.travel_time_s is None, driver.travel_time_s)
+    )
