@@ -22,6 +22,7 @@ from dev.mail.store import MailStore
 from dev.processes import Command, check_port, run_processes, wait_for_signal
 from dev.seed import DISCOUNT_CODE, get_login_email, seed_database
 from dev.settings import DevSettings, options
+from dev.simulation.fleet import run_fleet, take_fleet_off_duty
 
 BACKEND_DIRECTORY = Path(__file__).parents[1]
 MOBILE_DIRECTORY = BACKEND_DIRECTORY.parent / "mobile"
@@ -86,6 +87,7 @@ async def prepare_database(context: Context, should_reset: bool) -> None:
     # Alembic's environment runs an event loop of its own.
     await asyncio.to_thread(alembic_command.upgrade, config, "head")
     await seed_database(context)
+    await take_fleet_off_duty(context)
 
 
 async def wait_for_api() -> None:
@@ -123,7 +125,10 @@ async def run_api_clients(context: Context) -> None:
     """Print the summary once the API answers, then run the simulated drivers, if enabled."""
     await wait_for_api()
     print_summary()
-    await asyncio.Future()
+    if options.simulated_drivers:
+        await run_fleet(context, LOCAL_API_URL)
+    else:
+        await asyncio.Future()
 
 
 async def run_stack(context: Context, arguments: Namespace, schedule_path: Path) -> None:

@@ -4,7 +4,6 @@ import json
 from pathlib import Path
 
 from cabriole.app import create_app
-
 from cabriole.cities.seed import read_seed_file
 from dev.adapters import create_dev_adapters
 from dev.settings import DevSettings

@@ -1,9 +1,8 @@
 """The development entry points: the production factories, with stand-ins for external servers."""
 
 from cabriole.app import create_app
-from cabriole.worker import create_worker
-
 from cabriole.core.logs import configure_logging
+from cabriole.worker import create_worker
 from dev.adapters import create_dev_adapters
 from dev.database import check_database_name
 from dev.routes import include_dev_routes

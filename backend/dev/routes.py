@@ -5,7 +5,9 @@ from fastapi import APIRouter, FastAPI
 from cabriole.core.context import AppContext
 from dev.accounts import AccountRequest, DevAccount, create_account
 from dev.adapters import get_fake_gateway
+from dev.backdating import router as backdating_router
 from dev.gateway.card_page import create_card_page_router
+from dev.isolation import router as isolation_router
 from dev.mail.router import router as mail_router
 from dev.map.router import router as map_router
 
@@ -21,6 +23,8 @@ def include_dev_routes(app: FastAPI) -> FastAPI:
     gateway = get_fake_gateway(app.state.context.adapters)
     for router in (
         account_router,
+        backdating_router,
+        isolation_router,
         create_card_page_router(gateway.processor),
         mail_router,
         map_router,

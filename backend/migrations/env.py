@@ -2,10 +2,10 @@ import asyncio
 import os
 
 from alembic import context
-from cabriole.metadata import metadata
 from sqlalchemy import Connection
 
 from cabriole.core.database import Database
+from cabriole.metadata import metadata
 
 
 def apply_migrations(connection: Connection) -> None:

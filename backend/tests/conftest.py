@@ -10,11 +10,11 @@ from uuid import UUID
 import asyncpg
 import pytest
 import uvicorn
-from cabriole.app import create_app
 from httpx import ASGITransport, AsyncClient
 from redis.asyncio import Redis
 from sqlalchemy import select
 
+from cabriole.app import create_app
 from cabriole.core.context import Context
 from cabriole.core.enums import Role
 from cabriole.notifications.models import OutboxEmail

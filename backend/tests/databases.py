@@ -5,10 +5,10 @@ from contextlib import asynccontextmanager
 from secrets import token_hex
 
 import asyncpg
-from cabriole.metadata import metadata
 
 from cabriole.cities.seed import seed_cities
 from cabriole.core.database import Database
+from cabriole.metadata import metadata
 from dev.database import create_database, drop_database, replace_database_name
 from dev.settings import DevSettings
 

@@ -37,12 +37,25 @@ def get_body_content(message: EmailMessage, subtype: str) -> str:
     return "" if body is None else str(body.get_content())
 
 
-def convert_attachment(part: EmailMessage) -> MailAttachment:
-    content = b64encode(part.get_content()).decode()
-    return MailAttachment(
-        filename=part.get_filename("attachment"),
-        data_url=f"data:{part.get_content_type()};base64,{content}",
-    )
+def create_data_url(part: EmailMessage) -> str:
+    return f"data:{part.get_content_type()};base64,{b64encode(part.get_content()).decode()}"
+
+
+def get_standalone_html(message: EmailMessage) -> str:
+    """Return the HTML body with its inline images embedded, since browsers cannot load `cid:`."""
+    html = get_body_content(message, "html")
+    for part in message.walk():
+        if content_id := part["Content-ID"]:
+            html = html.replace(f"cid:{content_id.strip('<>')}", create_data_url(part))
+    return html
+
+
+def list_attachments(message: EmailMessage) -> list[MailAttachment]:
+    return [
+        MailAttachment(filename=part.get_filename("attachment"), data_url=create_data_url(part))
+        for part in message.walk()
+        if part.is_attachment()
+    ]
 
 
 def parse_mail(recipient: str, content: bytes) -> ReceivedMail:
@@ -53,9 +66,9 @@ def parse_mail(recipient: str, content: bytes) -> ReceivedMail:
         recipient=recipient.lower(),
         subject=subject,
         text=get_body_content(message, "plain"),
-        html=get_body_content(message, "html"),
+        html=get_standalone_html(message),
         code=code_match[1] if code_match else None,
-        attachments=[convert_attachment(part) for part in message.walk() if part.is_attachment()],
+        attachments=list_attachments(message),
         received_at=get_current_time(),
     )
 
