@@ -31,10 +31,7 @@ async def run_create_admin(database: Database, arguments: argparse.Namespace) ->
     invitation = StaffInvitation.model_validate({**vars(arguments), "role": Role.ADMIN})
     async with database.create_session.begin() as session:
         await invite_staff_member(session, invitation, actor_id=None)
-    return (
-        f"Created admin {invitation.email}. The worker will email the invitation; "
-        'set the password with "Forgot password" on the sign-in screen.'
-    )
+    return f"Created admin {invitation.email}. The worker will email a link to set the password."
 
 
 def create_parser() -> argparse.ArgumentParser:

@@ -42,7 +42,7 @@ class AccountDatabase(BaseUserDatabase[Account, UUID]):
         columns = select(User.id, User.email, User.hashed_password, User.is_active, User.language)
         result = await self.database.execute(columns.where(condition, User.deleted_at.is_(None)))
         row = result.first()
-        return Account(*row) if row else None
+        return Account(**row._asdict()) if row else None
 
 
 class AccountManager(UUIDIDMixin, BaseUserManager[Account, UUID]):

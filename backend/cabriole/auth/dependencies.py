@@ -40,7 +40,7 @@ async def authenticate_token(context: Context, token: str) -> Principal | None:
         SELECT_PRINCIPAL, {"digest": digest_token(token), "now": get_current_time()}
     )
     row = result.first()
-    return Principal(*row) if row else None
+    return Principal._make(row) if row else None
 
 
 async def get_bearer_token(request: Request) -> str:

@@ -12,7 +12,6 @@ from cabriole.auth.schemas import (
     PasswordReset,
     PasswordSignIn,
 )
-from cabriole.auth.sessions import revoke_session
 from cabriole.core.context import AppContext
 from cabriole.notifications.messages import CodePurpose
 
@@ -60,10 +59,9 @@ async def reset_password(
 
 @router.post("/auth/logout", status_code=204)
 async def revoke_current_session(
-    context: AppContext, user: CurrentUser, token: BearerToken
+    context: AppContext, _user: CurrentUser, token: BearerToken
 ) -> None:
-    async with context.begin_transaction() as session:
-        await revoke_session(session, user.id, token)
+    await service.sign_out(context, token)
 
 
 @router.put("/me/password", status_code=204)

@@ -14,7 +14,7 @@ from cabriole.auth.errors import (
 )
 from cabriole.auth.passwords import hash_password, verify_password
 from cabriole.auth.schemas import CodeSignIn, PasswordChange, PasswordReset, PasswordSignIn
-from cabriole.auth.sessions import create_session_token, revoke_user_sessions
+from cabriole.auth.sessions import DigestStrategy, create_session_token, revoke_user_sessions
 from cabriole.core.context import Context
 from cabriole.notifications.messages import CodeMessage, CodePurpose, PasswordChangedMessage
 from cabriole.notifications.service import notify_user, queue_email
@@ -50,7 +50,15 @@ async def sign_in_with_password(context: Context, body: PasswordSignIn, client_a
         # The password may have changed while it was being verified.
         if user is None or user.hashed_password != account.hashed_password:
             raise InvalidCredentialsError
-        return await create_session_token(session, user.id)
+        return await DigestStrategy(session).write_token(account)
+
+
+async def sign_out(context: Context, token: str) -> None:
+    async with context.begin_transaction() as session:
+        strategy = DigestStrategy(session)
+        account = await strategy.read_token(token, AccountManager(context.database))
+        if account is not None:
+            await strategy.destroy_token(token, account)
 
 
 async def send_code(

@@ -3,9 +3,12 @@ from hashlib import sha256
 from secrets import token_urlsafe
 from uuid import UUID
 
-from sqlalchemy import delete, insert
+from fastapi_users import BaseUserManager
+from fastapi_users.authentication import Strategy
+from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cabriole.auth.accounts import Account
 from cabriole.auth.models import SessionToken
 from cabriole.core.clock import get_current_time
 from cabriole.core.events import SessionRevokedEvent, get_user_topic, queue_event
@@ -30,11 +33,6 @@ async def create_session_token(session: AsyncSession, user_id: UUID) -> str:
     return token
 
 
-async def revoke_session(session: AsyncSession, user_id: UUID, token: str) -> None:
-    await session.execute(delete(SessionToken).where(SessionToken.digest == digest_token(token)))
-    queue_event(session, get_user_topic(user_id), SessionRevokedEvent())
-
-
 async def revoke_user_sessions(
     session: AsyncSession, user_id: UUID, *, kept_token: str | None = None
 ) -> None:
@@ -44,3 +42,30 @@ async def revoke_user_sessions(
         statement = statement.where(SessionToken.digest != digest_token(kept_token))
     await session.execute(statement)
     queue_event(session, get_user_topic(user_id), SessionRevokedEvent())
+
+
+class DigestStrategy(Strategy[Account, UUID]):
+    """Replaces the library's database strategy, which stores tokens in clear text."""
+
+    def __init__(self, session: AsyncSession) -> None:
+        self.session = session
+
+    async def read_token(
+        self, token: str | None, user_manager: BaseUserManager[Account, UUID]
+    ) -> Account | None:
+        user_id = await self.session.scalar(
+            select(SessionToken.user_id).where(
+                SessionToken.digest == digest_token(token or ""),
+                SessionToken.expires_at > get_current_time(),
+            )
+        )
+        return await user_manager.user_db.get(user_id) if user_id else None
+
+    async def write_token(self, user: Account) -> str:
+        return await create_session_token(self.session, user.id)
+
+    async def destroy_token(self, token: str, user: Account) -> None:
+        await self.session.execute(
+            delete(SessionToken).where(SessionToken.digest == digest_token(token))
+        )
+        queue_event(self.session, get_user_topic(user.id), SessionRevokedEvent())

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from typing import assert_never
+from urllib.parse import urlencode
 
 from cabriole.core.enums import OrderType, Role
 from cabriole.notifications import messages
@@ -16,6 +17,8 @@ class Content:
     # Replaces the table's own body.
     body: str | None = None
     code: str | None = None
+    # The target of the table's button, relative to WEB_URL.
+    link_path: str | None = None
     reference: str | None = None
     order: messages.OrderDigest | None = None
     rows: dict[str, str] = field(default_factory=dict)
@@ -85,8 +88,10 @@ def build_content(message: messages.Message, catalog: Catalog) -> Content:
         ):
             return Content(message.kind)
         case messages.InvitationMessage():
-            is_driver = message.role == Role.DRIVER
-            return Content("invitation_driver" if is_driver else "invitation_console")
+            return Content(
+                "invitation_driver" if message.role == Role.DRIVER else "invitation_console",
+                link_path=f"/invitation?{urlencode({'email': message.email})}",
+            )
         case (
             messages.OrderConfirmedMessage()
             | messages.DriverAssignedMessage()

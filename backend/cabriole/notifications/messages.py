@@ -54,6 +54,7 @@ class AccountDeletedMessage(BaseModel):
 class InvitationMessage(BaseModel):
     kind: Literal["invitation"] = "invitation"
     role: Role
+    email: str
 
 
 class OrderConfirmedMessage(BaseModel):

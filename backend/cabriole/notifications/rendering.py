@@ -41,6 +41,7 @@ def render_email(message: Message, language: Language, settings: Settings) -> Re
     variables = {
         "language": language,
         "settings": settings,
+        "web_url": settings.web_url.rstrip("/"),
         "content": content,
         "subject": texts["subject"],
         "heading": texts["heading"],

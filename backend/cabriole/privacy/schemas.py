@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Any
 
 from cabriole.core.schemas import ApiModel
 from cabriole.customers.schemas import Profile, SavedAddressView
+from cabriole.orders.schemas import CustomerOrder
 from cabriole.receipts.schemas import ReceiptView
 
 
@@ -16,5 +16,5 @@ class PersonalData(ApiModel):
     account_created_at: datetime
     profile: Profile
     saved_addresses: list[SavedAddressView]
-    orders: list[Any]
+    orders: list[CustomerOrder]
     receipts: list[ExportedReceipt]

@@ -55,6 +55,6 @@ async def invite_staff_member(
         raise EmailAlreadyUsedError
     if body.role == Role.DRIVER:
         await add_driver(session, user_id, body)
-    await notify_user(session, user_id, InvitationMessage(role=body.role))
+    await notify_user(session, user_id, InvitationMessage(role=body.role, email=body.email))
     record_staff_action(session, actor_id or user_id, "invite_staff", user_id, role=body.role)
     return user_id

@@ -91,7 +91,7 @@ async def transfer_account(session: AsyncSession, user: User, actor_id: UUID) ->
     await end_driver_shift(session, user, actor_id)
     await revoke_user_sessions(session, user.id)
     if user.is_active:
-        await notify_user(session, user.id, InvitationMessage(role=user.role))
+        await notify_user(session, user.id, InvitationMessage(role=user.role, email=user.email))
 
 
 async def update_staff_member(
@@ -146,5 +146,5 @@ async def resend_invitation(context: Context, actor_id: UUID, user_id: UUID) -> 
         user = await lock_staff_member(session, user_id)
         if not user.is_active or user.hashed_password != NO_PASSWORD:
             raise InvitationNotPendingError(f"User {user_id} is suspended or has a password")
-        await notify_user(session, user_id, InvitationMessage(role=user.role))
+        await notify_user(session, user_id, InvitationMessage(role=user.role, email=user.email))
         record_staff_action(session, actor_id, "resend_invitation", user_id)

@@ -58,7 +58,7 @@
     <p class="accent accent-surface" style="margin:20px 0 0;padding:20px 0 20px 8px;background:#E0F2E8;border-radius:20px;color:#12684A;font-size:36px;line-height:44px;font-weight:600;letter-spacing:8px;text-align:center;">{{ content.code }}</p>
     {% endif %}
     {% if button %}
-    <a class="accent-fill" href="{{ settings.web_url }}" style="display:block;margin-top:20px;padding:17px 20px;background:#12684A;border-radius:20px;color:#FFFFFF;font-size:16px;line-height:22px;font-weight:600;text-align:center;text-decoration:none;">{{ button }}</a>
+    <a class="accent-fill" href="{{ web_url }}{{ content.link_path }}" style="display:block;margin-top:20px;padding:17px 20px;background:#12684A;border-radius:20px;color:#FFFFFF;font-size:16px;line-height:22px;font-weight:600;text-align:center;text-decoration:none;">{{ button }}</a>
     {% endif %}
     {% if content.reference %}
     <div class="card" style="margin-top:20px;padding:{{ 16 if content.order else 4 }}px 16px 16px;background:#F1F3F2;border-radius:20px;">
