@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+async def admin(create_account):
+    return await create_account("admin")
