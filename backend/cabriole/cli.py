@@ -7,7 +7,7 @@ from collections.abc import Sequence
 
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from cabriole.cities.seed import seed_cities
 from cabriole.core.database import Database
@@ -71,7 +71,7 @@ def main(argv: Sequence[str] | None = None) -> None:
         sys.exit(describe_validation_error(error))
     except ApiError as error:
         sys.exit(error.message)
-    except OSError as error:
+    except (ArgumentError, OSError) as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {error}")
     except DBAPIError as error:
         sys.exit(f"PostgreSQL error (check DATABASE_URL, run `alembic upgrade head`): {error.orig}")

@@ -67,3 +67,9 @@ async def test_missing_database_url_is_named(monkeypatch):
     monkeypatch.delenv("DATABASE_URL")
 
     assert "DATABASE_URL" in await run_cli("seed-cities")
+
+
+async def test_malformed_database_url_is_named(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "not a URL")
+
+    assert "DATABASE_URL" in await run_cli("seed-cities")
