@@ -47,7 +47,7 @@ def build_cancellation_content(
         "order_cancelled_with_fee" if message.fee_cents else "order_cancelled_free",
         reference=message.order.order_reference,
         order=message.order,
-        rows={"reason": message.reason},
+        rows={"reason": message.reason} if message.reason else {},
         amount=("fee", catalog.format_cents(message.fee_cents)) if message.fee_cents else None,
     )
 

@@ -106,3 +106,9 @@ def test_user_text_stays_text():
 
     assert email.html.count("&lt;a href=") == 2
     assert email.text.count(MARKUP) == 2
+
+
+def test_empty_cancellation_reason_is_omitted():
+    message = messages.OrderCancelledMessage(order=RIDE, reason="", fee_cents=0)
+
+    assert "Reason" not in render_message(message).text
