@@ -1,10 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#12684A';
 const APPLICATION_ID = 'fr.cabriole.app';
 
 const locationUsage = {
-  fr: 'Cabriole utilise votre position pour trouver votre point de départ et, si vous conduisez, pour guider les clients pendant votre service.',
+  fr: 'Cabriole utilise votre position pour trouver votre point de départ et, si vous conduisez, pour indiquer aux clients où vous êtes pendant votre service.',
   en: 'Cabriole uses your location to find your pickup point and, if you drive, to show customers where you are while you are on duty.',
 };
 
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
     },
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'],
     blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -71,4 +73,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Removes what expo-task-manager and expo-notifications add for background fetch and push. */
+const withoutUnusedCapabilities: ConfigPlugin = (baseConfig) => {
+  const locationOnlyConfig = withInfoPlist(baseConfig, (mod) => {
+    mod.modResults.UIBackgroundModes = ['location'];
+    return mod;
+  });
+  return withEntitlementsPlist(locationOnlyConfig, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+};
+
+export default withoutUnusedCapabilities(config);

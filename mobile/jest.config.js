@@ -36,7 +36,7 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       // The `react-native` export condition selects builds that need a real device's networking.
       '^axios$': require.resolve('axios'),
-      '^msw/node$': require.resolve('msw/node'),
+      '^msw/node$': '<rootDir>/../node_modules/msw/lib/node/index.js',
     },
   };
 }

@@ -9,7 +9,6 @@ import { onSessionEnd, useSessionStore } from '@/stores/session';
 import { monitorConnectivity } from './connectivity';
 import { getProfileQueryKey } from './generated/@tanstack/react-query.gen';
 import { refreshUser } from './session';
-import { useSocketEvent } from './socket';
 import { useSocketConnection } from './useSocketConnection';
 
 onSessionEnd((reason) => {
@@ -19,7 +18,7 @@ onSessionEnd((reason) => {
 /** Keeps the connectivity state, the socket, the settings and the user up to date. */
 export function ServerSync() {
   const hasSession = useSessionStore((state) => Boolean(state.user ?? state.accessToken));
-  const userQuery = useQuery({
+  useQuery({
     queryKey: getProfileQueryKey(),
     queryFn: refreshUser,
     enabled: hasSession,
@@ -27,6 +26,5 @@ export function ServerSync() {
   useEffect(() => monitorConnectivity(), []);
   useConfig();
   useSocketConnection();
-  useSocketEvent('session_revoked', () => void userQuery.refetch());
   return null;
 }

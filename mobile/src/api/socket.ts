@@ -5,6 +5,7 @@ import type { SocketEvent } from './generated';
 import { refetchActiveQueries } from './queryClient';
 
 const SOCKET_URL = `${API_URL.replace(/^http/, 'ws')}/ws`;
+const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -42,6 +43,7 @@ export function connectSocket(accessToken: string): () => void {
   let socket: WebSocket;
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let hasSubscribed = false;
 
   function openSocket() {
     socket = new WebSocket(SOCKET_URL);
@@ -49,13 +51,16 @@ export function connectSocket(accessToken: string): () => void {
     socket.onmessage = ({ data }) => {
       const event: SocketEvent = JSON.parse(data);
       if (event.type === 'ready') {
-        // Events published while the socket was closed are lost.
-        if (failureCount > 0) refetchActiveQueries();
+        // Events published during an interruption of the subscription are lost.
+        if (hasSubscribed || failureCount > 0) refetchActiveQueries();
+        hasSubscribed = true;
         failureCount = 0;
       }
       dispatchSocketEvent(event);
     };
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
+      // The refetch receives the 401 that ends the session.
+      if (code === UNAUTHENTICATED_CLOSE_CODE) refetchActiveQueries();
       reconnectTimeout = setTimeout(openSocket, getReconnectDelay(failureCount));
       failureCount += 1;
     };

@@ -10,6 +10,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { type ComponentType, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { type User, useSessionStore } from '@/stores/session';
 import { useTheme } from '@/theme';
@@ -17,6 +18,7 @@ import { useTheme } from '@/theme';
 import { authLinks, AuthNavigator } from './AuthNavigator';
 import { customerLinks, CustomerNavigator } from './CustomerNavigator';
 import { driverLinks, DriverNavigator } from './DriverNavigator';
+import { parseSignedInPath, parseSignedOutPath } from './pendingLink';
 import { publicScreens } from './routes/orderingRoutes';
 import { stackScreenOptions } from './screenOptions';
 import { supportLinks, SupportNavigator } from './SupportNavigator';
@@ -52,6 +54,10 @@ function createLinking(links: object): LinkingOptions<ParamListBase> {
   const mainConfig = { path: '', initialRouteName: Object.keys(links)[0], screens: links };
   return {
     prefixes: [createURL('/')],
+    // A phone delivers its launch URL again to each new container; a browser's URL has changed.
+    ...(Platform.OS === 'web' && {
+      getStateFromPath: links === authLinks ? parseSignedOutPath : parseSignedInPath,
+    }),
     config: { screens: { Main: mainConfig, TrackingLink: 'track/:token' } },
   };
 }

@@ -40,3 +40,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
   };
 });
+
+jest.mock('zustand', () => jest.requireActual('./zustand').trackedZustand);

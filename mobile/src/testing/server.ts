@@ -8,7 +8,8 @@ type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export const testConfig = {
   supportPhone: '+33199001234',
   mapStyleUrl: null,
-  publicWebUrl: 'https://app.cabriole.test',
+  mapStyleDarkUrl: null,
+  webUrl: 'https://app.cabriole.test',
 };
 
 export function apiUrl(path: string) {

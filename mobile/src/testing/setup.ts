@@ -5,22 +5,10 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
-import { useConfirmStore } from '@/components/ConfirmDialog';
-import { useToastStore } from '@/components/Toast';
 import { deleteToken } from '@/storage/tokenStorage';
-import { useConnectivityStore } from '@/stores/connectivity';
-import { usePreferencesStore } from '@/stores/preferences';
-import { useSessionStore } from '@/stores/session';
 
 import { server } from './server';
-
-const sharedStores = [
-  useConfirmStore,
-  useConnectivityStore,
-  usePreferencesStore,
-  useSessionStore,
-  useToastStore,
-];
+import { resetStores } from './zustand';
 
 jest.setTimeout(60_000);
 configure({ asyncUtilTimeout: 10_000 });
@@ -38,7 +26,7 @@ afterEach(async () => {
   cleanup();
   queryClient.clear();
   server.resetHandlers();
-  sharedStores.forEach((store) => store.setState(store.getInitialState()));
+  resetStores();
   await Promise.all([AsyncStorage.clear(), deleteToken()]);
 });
 

@@ -12,7 +12,7 @@ import { useConfig } from '@/hooks/useConfig';
 /** What an operator or an admin sees after signing in on a phone. */
 export function WebConsoleScreen() {
   const { t } = useTranslation(['profile', 'common']);
-  const consoleUrl = useConfig()?.publicWebUrl;
+  const consoleUrl = useConfig()?.webUrl;
   return (
     <Screen
       footer={

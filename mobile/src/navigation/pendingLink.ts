@@ -1,0 +1,23 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+
+type PathParser = NonNullable<LinkingOptions<ParamListBase>['getStateFromPath']>;
+
+let pendingPath: string | null = null;
+
+/** Parses a link while signed out, and keeps one that needs a session for after sign-in. */
+export const parseSignedOutPath: PathParser = (path, config) => {
+  const state = getStateFromPath(path, config);
+  if (!state) pendingPath = path;
+  return state;
+};
+
+/** Parses a link while signed in; the first call prefers the link that was kept. */
+export const parseSignedInPath: PathParser = (path, config) => {
+  const pendingState = pendingPath === null ? undefined : getStateFromPath(pendingPath, config);
+  pendingPath = null;
+  return pendingState ?? getStateFromPath(path, config);
+};
