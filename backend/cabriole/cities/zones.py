@@ -1,14 +1,13 @@
-"""Reads a zone from a GeoJSON file and names the cause when the file is unusable."""
+"""Validates an uploaded zone and names the cause when it is unusable."""
 
-from collections.abc import Iterator
 from math import cos, radians
 
 import shapely
-from shapely import MultiPolygon, Polygon
-from shapely.errors import GEOSException
+from shapely import Polygon
 
 from cabriole.adapters.coordinates import EARTH_RADIUS_M, Coordinates, calculate_distance_m
 from cabriole.cities import errors
+from cabriole.cities.geojson import read_polygons
 
 MAX_VERTEX_COUNT = 5000
 MAX_CENTER_DISTANCE_M = 50_000
@@ -16,29 +15,6 @@ MAX_CENTER_DISTANCE_M = 50_000
 COORDINATE_GRID_DEGREES = 1e-6
 KM_PER_DEGREE = radians(EARTH_RADIUS_M) / 1000
 BYTE_ORDER_MARK = "\ufeff"
-
-
-def iterate_polygons(geometry: shapely.Geometry) -> Iterator[Polygon]:
-    """Skip points and lines: a drawing often keeps a marker beside the zone."""
-    if isinstance(geometry, Polygon) and not geometry.is_empty:
-        yield geometry
-    elif isinstance(geometry, MultiPolygon | shapely.GeometryCollection):
-        for part in geometry.geoms:
-            yield from iterate_polygons(part)
-
-
-def read_polygons(content: str) -> list[Polygon]:
-    geojson = content.removeprefix(BYTE_ORDER_MARK).strip()
-    if not geojson:
-        raise errors.EmptyZoneError("content is empty")
-    try:
-        geometry = shapely.from_geojson(geojson)
-    except GEOSException as error:
-        raise errors.MalformedZoneError(f"content is not valid GeoJSON: {error}") from error
-    polygons = list(iterate_polygons(shapely.force_2d(geometry)))
-    if not polygons:
-        raise errors.EmptyZoneError("content has no Polygon or MultiPolygon")
-    return polygons
 
 
 def are_all_near(vertices: list[Coordinates], center: Coordinates) -> bool:
@@ -64,7 +40,10 @@ def check_vertices(polygons: list[Polygon], center: Coordinates) -> None:
 
 def parse_zone(content: str, center: Coordinates) -> shapely.Geometry:
     """Return the union of the polygons of `content`, as a Polygon or a MultiPolygon."""
-    polygons = read_polygons(content)
+    geojson = content.removeprefix(BYTE_ORDER_MARK).strip()
+    polygons = read_polygons(geojson) if geojson else []
+    if not polygons:
+        raise errors.EmptyZoneError("content has no Polygon or MultiPolygon")
     check_vertices(polygons, center)
     for polygon in polygons:
         if not polygon.is_valid:

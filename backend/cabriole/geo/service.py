@@ -43,6 +43,14 @@ def build_result(address: GeocodedAddress, zones: list[CityZone]) -> AddressResu
     )
 
 
+def remove_duplicates(addresses: list[GeocodedAddress]) -> list[GeocodedAddress]:
+    """Keep the best of the matches that read the same, such as the entrances of one park."""
+    best_matches: dict[tuple[str, str], GeocodedAddress] = {}
+    for address in addresses:
+        best_matches.setdefault((address.name, address.locality), address)
+    return list(best_matches.values())
+
+
 async def get_search_bias(context: Context, query: AddressQuery) -> Coordinates | None:
     if query.lat is not None and query.lon is not None:
         return Coordinates(query.lat, query.lon)
@@ -56,9 +64,11 @@ async def find_addresses(context: Context, query: AddressQuery) -> list[AddressR
         addresses = await context.adapters.geocoder.search_addresses(query.q, near, CANDIDATE_COUNT)
     zones = await list_active_zones(context)
     local_city_id = query.city_id or (find_city_id(zones, near) if near else None)
-    results = [build_result(address, zones) for address in addresses]
-    results.sort(key=lambda item: (not item.is_in_service_area, item.city_id != local_city_id))
-    return results[:MAX_RESULT_COUNT]
+    results = [build_result(address, zones) for address in remove_duplicates(addresses)]
+    if local_city_id is not None:
+        results.sort(key=lambda result: result.city_id != local_city_id)
+    # Truncating first keeps a good match just outside the zone, which other cities would displace.
+    return sorted(results[:MAX_RESULT_COUNT], key=lambda result: not result.is_in_service_area)
 
 
 async def find_address_at(context: Context, position: Coordinates) -> AddressResult | None:

@@ -6,6 +6,7 @@ from random import Random
 
 import shapely
 from shapely import LineString, MultiLineString, Point, Polygon
+from shapely.geometry.base import BaseGeometry
 from shapely.ops import split
 
 MIN_BLOCK_AREA_M2 = 9_000
@@ -34,7 +35,7 @@ def list_offsets(side: complex, spacing_m: float, random: Random) -> list[comple
     return [side * (index + random.uniform(-0.2, 0.2)) / count for index in range(1, count)]
 
 
-def draw_grid(block: Polygon, random: Random) -> shapely.Geometry:
+def draw_grid(block: Polygon, random: Random) -> BaseGeometry:
     corner, long_side, short_side = get_axes(block)
     spacing_m = CENTRAL_SPACING_M + SPACING_M_PER_KM * block.distance(Point(0, 0)) / 1000
     columns = [corner + offset for offset in list_offsets(long_side, spacing_m * 1.4, random)]
@@ -49,7 +50,7 @@ def draw_grid(block: Polygon, random: Random) -> shapely.Geometry:
     return block.intersection(MultiLineString(lines))
 
 
-def draw_streets(block: Polygon, random: Random) -> Iterator[tuple[str, shapely.Geometry]]:
+def draw_streets(block: Polygon, random: Random) -> Iterator[tuple[str, BaseGeometry]]:
     """Yield each street of `block` with its kind."""
     if block.area < MIN_BLOCK_AREA_M2:
         return

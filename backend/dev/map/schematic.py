@@ -14,6 +14,7 @@ import shapely
 from pydantic import BaseModel
 from shapely import LineString, Point, Polygon
 from shapely.geometry import mapping
+from shapely.geometry.base import BaseGeometry
 
 from cabriole.adapters.coordinates import EARTH_RADIUS_M
 from dev.map.blocks import draw_streets
@@ -26,7 +27,7 @@ QUAY_OFFSET_M = 22
 STREET_HALF_WIDTH_M = 2
 
 Vertices = list[tuple[float, float]]
-Feature = tuple[shapely.Geometry, dict[str, str]]
+Feature = tuple[BaseGeometry, dict[str, str]]
 
 
 class River(BaseModel):
@@ -57,7 +58,7 @@ class LocalProjection:
             for lat, lon in map(str.split, path.split(","))
         ]
 
-    def convert_to_degrees(self, geometry: shapely.Geometry) -> shapely.Geometry:
+    def convert_to_degrees(self, geometry: BaseGeometry) -> BaseGeometry:
         scale, origin = (self.x_scale, METRES_PER_DEGREE), (self.lon, self.lat)
         return shapely.transform(
             geometry, lambda points: (points / scale + origin).round(COORDINATE_DECIMALS)
