@@ -34,6 +34,8 @@ function createProject(platform) {
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro's entry point. The CommonJS build's worklets capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       // The `react-native` export condition selects builds that need a real device's networking.
       '^axios$': require.resolve('axios'),
       '^msw/node$': '<rootDir>/../node_modules/msw/lib/node/index.js',

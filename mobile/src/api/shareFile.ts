@@ -14,6 +14,9 @@ export async function downloadAndShareFile({
   fileName,
   mimeType,
 }: FileRequest): Promise<void> {
-  const { data } = await client.instance.get<ArrayBuffer>(path, { responseType: 'arraybuffer' });
+  const { data } = await client.get<{ 200: ArrayBuffer }, unknown, true>({
+    url: path,
+    responseType: 'arraybuffer',
+  });
   await saveFile(new Uint8Array(data), fileName, mimeType);
 }

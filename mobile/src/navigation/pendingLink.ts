@@ -4,6 +4,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 
+import { useSessionStore } from '@/stores/session';
+
 type PathParser = NonNullable<LinkingOptions<ParamListBase>['getStateFromPath']>;
 
 let pendingPath: string | null = null;
@@ -11,7 +13,8 @@ let pendingPath: string | null = null;
 /** Parses a link while signed out, and keeps one that needs a session for after sign-in. */
 export const parseSignedOutPath: PathParser = (path, config) => {
   const state = getStateFromPath(path, config);
-  if (!state) pendingPath = path;
+  // After a sign-out, the URL is the previous user's screen and not a link.
+  if (!state && useSessionStore.getState().lastTransition !== 'signedOut') pendingPath = path;
   return state;
 };
 

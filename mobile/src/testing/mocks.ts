@@ -26,6 +26,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 // The real component sets state when its font has loaded, after a synchronous test has ended.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
+// Mocked views have no native tag.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // Node implements the Intl APIs that Hermes lacks.
 jest.mock('@/i18n/polyfills', () => ({}));
 

@@ -4,8 +4,8 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 
-/** Mainland France and the overseas territories that share its ten-digit numbering plan. */
-const FRENCH_REGIONS: CountryCode[] = ['FR', 'GP', 'MQ', 'GF', 'RE', 'YT', 'BL', 'MF', 'PM'];
+/** Mainland France and the overseas departments that share its ten-digit numbering plan. */
+const FRENCH_REGIONS: CountryCode[] = ['FR', 'RE', 'YT', 'GP', 'MQ', 'GF'];
 
 function findFrenchNumber(text: string): PhoneNumber | undefined {
   return FRENCH_REGIONS.map((defaultCountry) =>
