@@ -139,7 +139,7 @@ class HyperswitchPaymentGateway:
             base_url=base_url, headers={"api-key": api_key}, timeout=timeout_s, transport=transport
         )
 
-    async def close(self) -> None:
+    async def aclose(self) -> None:
         await self.client.aclose()
 
     async def send_request(

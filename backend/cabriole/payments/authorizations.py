@@ -2,11 +2,10 @@
 
 from collections.abc import Awaitable
 from datetime import timedelta
-from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import ColumnElement, and_, bindparam, exists, literal, or_, select, update
+from sqlalchemy import and_, bindparam, exists, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from cabriole.adapters.payment_gateway import (
@@ -37,28 +36,16 @@ DEFAULT_AUTHORIZATION_LIFETIME = timedelta(hours=114)
 MAX_AUTHORIZATION_ROUND_COUNT = 3
 DECLINED = GatewayPayment(GatewayPaymentStatus.FAILED)
 
-
-class Authorization(NamedTuple):
-    """The result of an attempt to authorize; `is_approved` is false for a decline."""
-
-    payment_id: UUID
-    token: str
-    is_approved: bool
-
-
-def match_reusable_payment() -> ColumnElement[bool]:
-    """Match the payment that a simultaneous or repeated request has just had authorized."""
-    return and_(
-        Payment.status == PaymentStatus.AUTHORIZED,
-        Payment.usage != PaymentUsage.ABANDONED,
-        Payment.amount_cents == bindparam("amount"),
-        Payment.created_at > bindparam("reusable_since"),
-    )
-
-
+# The payment that a simultaneous or repeated request has just had authorized.
+IS_REUSABLE = and_(
+    Payment.status == PaymentStatus.AUTHORIZED,
+    Payment.usage != PaymentUsage.ABANDONED,
+    Payment.amount_cents == bindparam("amount"),
+    Payment.created_at > bindparam("reusable_since"),
+)
 BLOCKS_NEW_PAYMENT = and_(
     Payment.order_id == bindparam("bill_id"),
-    or_(Payment.status == PaymentStatus.PENDING, match_reusable_payment()),
+    or_(Payment.status == PaymentStatus.PENDING, IS_REUSABLE),
 )
 NEW_PAYMENT_VALUES = {
     Payment.id: bindparam("payment_id", type_=Payment.id.type),
@@ -156,7 +143,7 @@ async def send_authorization(
 
 
 async def resolve_pending_payment(context: Context, payment: Payment) -> GatewayPayment:
-    """Read the payment back, and send it again if it never arrived and can still be adopted."""
+    """Read the payment back, and send it again if it never arrived and is not abandoned."""
     renewal = await context.database.execute(
         update(Payment)
         .where(Payment.id == payment.id, Payment.usage == PaymentUsage.CANDIDATE)
@@ -164,17 +151,23 @@ async def resolve_pending_payment(context: Context, payment: Payment) -> Gateway
         .values(due_at=get_lease_end())
     )
     result = await context.adapters.payment_gateway.get_payment(payment.id)
-    if result is None and renewal.rowcount:
+    if result is None and (renewal.rowcount or payment.usage is PaymentUsage.ADOPTED):
         return await send_authorization(
             context, payment.id, payment.customer_id, payment.token, payment.amount_cents
         )
     return await record_result(context, payment.id, result or DECLINED)
 
 
-async def obtain_authorization(
-    context: Context, order_id: UUID, amount_cents: int
-) -> Authorization:
-    """Authorize `amount_cents` on the customer's card. The job voids it unless it is adopted."""
+async def read_payment(context: Context, payment: Payment) -> GatewayPayment:
+    if payment.status is PaymentStatus.PENDING:
+        return await resolve_pending_payment(context, payment)
+    if payment.status is PaymentStatus.AUTHORIZED:
+        return await synchronize_payment(context, payment.id)
+    return GatewayPayment(GatewayPaymentStatus(payment.status), payment.captured_cents)
+
+
+async def obtain_authorization(context: Context, order_id: UUID, amount_cents: int) -> UUID | None:
+    """Return the id of an authorized payment, or None when the card is declined."""
     for _ in range(MAX_AUTHORIZATION_ROUND_COUNT):
         now = get_current_time()
         payment_id = uuid4()
@@ -191,8 +184,7 @@ async def obtain_authorization(
             result = await send_authorization(
                 context, payment_id, row.customer_id, row.token, amount_cents
             )
-            is_approved = result.status is GatewayPaymentStatus.AUTHORIZED
-            return Authorization(payment_id, row.token, is_approved)
+            return payment_id if result.status is GatewayPaymentStatus.AUTHORIZED else None
 
         async with context.begin_transaction() as session:
             earlier = await session.scalar(select(Payment).where(BLOCKS_NEW_PAYMENT), filters)
@@ -204,12 +196,13 @@ async def obtain_authorization(
         if earlier is None:
             continue
         if earlier.status is PaymentStatus.AUTHORIZED:
-            return Authorization(earlier.id, earlier.token, is_approved=True)
+            return earlier.id
         result = await resolve_pending_payment(context, earlier)
-        is_adoptable = earlier.usage is PaymentUsage.CANDIDATE
-        is_approved = result.status is GatewayPaymentStatus.AUTHORIZED
-        if is_approved and is_adoptable and earlier.amount_cents == amount_cents:
-            return Authorization(earlier.id, earlier.token, is_approved=True)
+        if earlier.usage is PaymentUsage.CANDIDATE and earlier.amount_cents == amount_cents:
+            if result.status is GatewayPaymentStatus.AUTHORIZED:
+                return earlier.id
+            if earlier.token == token:
+                return None
     raise GatewayUnavailableError(f"Other payments of order {order_id} are still in progress")
 
 

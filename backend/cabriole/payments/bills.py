@@ -58,12 +58,12 @@ async def authorize_bill(context: Context, order_id: UUID, amount_cents: int) ->
     if amount_cents == 0:
         return None
     try:
-        authorization = await obtain_authorization(context, order_id, amount_cents)
+        payment_id = await obtain_authorization(context, order_id, amount_cents)
     except GatewayError as error:
         raise PaymentUnavailableError(f"No authorization result for order {order_id}") from error
-    if not authorization.is_approved:
+    if payment_id is None:
         raise CardDeclinedError(f"The authorization of {amount_cents} cents was declined")
-    return authorization.payment_id
+    return payment_id
 
 
 async def adopt_authorization(

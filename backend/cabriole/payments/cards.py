@@ -4,6 +4,7 @@ from datetime import timedelta
 from urllib.parse import urlsplit
 from uuid import UUID
 
+from pydantic import AnyUrl, ValidationError
 from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -31,6 +32,10 @@ SETUP_TIMEOUT = timedelta(hours=1)
 
 
 def is_allowed_return_url(settings: Settings, url: str) -> bool:
+    try:
+        AnyUrl(url)
+    except ValidationError:
+        return False
     web_url = urlsplit(settings.web_url)
     origins = (f"{web_url.scheme}://{web_url.netloc}", *settings.cors_origins)
     return f"{url}/".startswith((*APP_URL_PREFIXES, *(f"{origin}/" for origin in origins)))
@@ -57,7 +62,9 @@ async def create_card_setup(
 
 
 async def lock_customer(session: AsyncSession, customer_id: UUID) -> Customer:
-    return await session.get_one(Customer, customer_id, with_for_update={"key_share": True})
+    return await session.get_one(
+        Customer, customer_id, with_for_update={"key_share": True}, populate_existing=True
+    )
 
 
 async def replace_card(session: AsyncSession, customer_id: UUID, card: SavedCard | None) -> None:

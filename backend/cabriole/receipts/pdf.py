@@ -158,10 +158,10 @@ class ReceiptDocument:
     def draw_service(self) -> None:
         receipt, wording = self.receipt, self.wording
         columns = (
-            (wording.service, wording.order_types[receipt.order_type], 54),
-            (wording.city, receipt.city_name, 36),
-            (wording.service_date, self.format_day(receipt.service_at), 48),
-            (wording.order, receipt.order_reference, 32),
+            (wording.service, wording.order_types[receipt.order_type], 56),
+            (wording.city, receipt.city_name, 42),
+            (wording.service_date, self.format_day(receipt.service_at), 46),
+            (wording.order, receipt.order_reference, 26),
         )
         top = bottom = self.pdf.y
         left = MARGIN
