@@ -73,9 +73,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         lifespan=close_connections_on_shutdown,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
-        # These pages load their scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation page loads its scripts from a CDN.
+        docs=None,
     )
     app.state.context = Context(settings, adapters)
     app.state.event_hub = EventHub(app.state.context.events)

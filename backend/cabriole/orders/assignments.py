@@ -76,10 +76,13 @@ async def assign_driver(session: AsyncSession, order: Order, driver_id: UUID, ca
 
 async def release_driver(session: AsyncSession, driver_id: UUID, actor_id: UUID) -> None:
     """Take a driver off duty and return their orders to the queue, unless one is under way."""
-    await session.execute(update(Driver).where(Driver.id == driver_id).values(on_duty=False))
-    orders = await session.scalars(
+    lock_orders = (
         select(Order).where(Order.driver_id == driver_id, IS_OPEN).with_for_update(key_share=True)
     )
+    await session.execute(lock_orders)
+    await session.execute(update(Driver).where(Driver.id == driver_id).values(on_duty=False))
+    # Read again: an assignment may have committed while the driver's lock was awaited.
+    orders = await session.scalars(lock_orders)
     for order in orders.all():
         if order.state is OrderState.IN_PROGRESS:
             raise DriverBusyError(f"Driver {driver_id} has order {order.id} in progress")
