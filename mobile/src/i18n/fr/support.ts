@@ -1,1 +1,6 @@
-export const support = {};
+export const support = {
+  navigation: { account: 'Mon compte', signOut: 'Déconnexion' },
+  clearSearch: 'Effacer la recherche',
+  loadMore: 'Afficher la suite',
+  loadMoreFailed: 'Échec du chargement. Réessayer',
+};

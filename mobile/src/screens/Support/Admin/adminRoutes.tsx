@@ -1,0 +1,3 @@
+import type { ConsolePage } from '../shell/consolePage';
+
+export const adminPages: ConsolePage[] = [];
