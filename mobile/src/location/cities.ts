@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import booleanPointInPolygon from '@turf/boolean-point-in-polygon';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { useMemo } from 'react';
 
 import type { CitySummary } from '@/api/generated';

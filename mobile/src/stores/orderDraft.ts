@@ -100,7 +100,7 @@ function changeOrderType(draft: OrderDraft, type: OrderType, customer?: Customer
   };
 }
 
-function copyOrder(order: PastOrder): OrderDraft {
+export function copyOrder(order: PastOrder): OrderDraft {
   return {
     ...EMPTY_DRAFT,
     type: order.type,

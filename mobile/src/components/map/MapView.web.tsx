@@ -45,6 +45,7 @@ export function MapView(props: MapViewProps) {
   const { colors, scheme } = useTheme();
   const config = useConfig();
   const containerRef = useRef<HTMLDivElement>(null);
+  const isPositioned = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [size, setSize] = useState<MapSize | null>(null);
 
@@ -67,6 +68,7 @@ export function MapView(props: MapViewProps) {
     moveCamera(duration) {
       if (!map || !size) return;
       const { lat, lon, zoom } = calculateViewport(props.camera, getVisibleSize(size, padding));
+      isPositioned.current = true;
       map.easeTo({ center: [lon, lat], zoom, offset: centerOffset, duration });
     },
   });
@@ -76,6 +78,8 @@ export function MapView(props: MapViewProps) {
   });
 
   const handleMoveEnd = useEffectEvent(({ target }: { target: MapLibreMap }) => {
+    // The first resize ends a movement at MapLibre's default centre, 0,0.
+    if (!isPositioned.current) return;
     const container = target.getContainer();
     const { x, y } = target.project(target.getCenter());
     const { lat, lng } = target.unproject([x + centerOffset[0], y + centerOffset[1]]);

@@ -48,7 +48,8 @@ export function PickOnMapScreen({ navigation, route }: CustomerScreenProps<'Pick
 
   function handleCenterChange(next: Coordinates) {
     setIsMoving(false);
-    if (!center || calculateDistanceM(center, next) >= MIN_MOVEMENT_M) setCenter(next);
+    const isUnmoved = initialPosition && calculateDistanceM(initialPosition, next) < MIN_MOVEMENT_M;
+    setCenter(isUnmoved ? initialPosition : next);
   }
 
   return (
