@@ -31,9 +31,10 @@ interface PriceLinesProps {
   discount?: DiscountTerms | null;
   /** Adds a total row under the lines. */
   totalCents?: number;
+  totalLabel?: string;
 }
 
-export function PriceLines({ lines, discount, totalCents }: PriceLinesProps) {
+export function PriceLines({ lines, discount, totalCents, totalLabel }: PriceLinesProps) {
   const { t } = useTranslation('ordering');
 
   function getLabel({ kind }: PriceLine): string {
@@ -58,7 +59,7 @@ export function PriceLines({ lines, discount, totalCents }: PriceLinesProps) {
         <>
           <Divider style={styles.divider} />
           <AmountRow
-            label={t('price.total')}
+            label={totalLabel ?? t('price.total')}
             amountCents={totalCents}
             variant="body"
             weight="semibold"

@@ -1,1 +1,36 @@
-export const orders = {};
+export const orders = {
+  list: {
+    title: 'Commandes',
+    upcoming: 'En cours et à venir',
+    scheduled: 'Planifiée',
+    from: 'Depuis {{address}}',
+    emptyTitle: 'Aucune commande pour le moment',
+    emptyMessage: 'Vos courses, vos colis et vos reçus apparaîtront ici.',
+    emptyAction: 'Commander un cyclo',
+    outdated: 'Cette liste n’a pas pu être actualisée.',
+    incomplete: 'La suite de la liste n’a pas pu être chargée.',
+  },
+  detail: {
+    title: 'Commande',
+    track: 'Suivre la commande',
+    payment: 'Paiement',
+    charged: 'Montant débité',
+    refunded: 'Remboursé',
+    pending: 'Le paiement est en cours. Votre reçu arrive dans un instant.',
+    onCompletion: 'Votre carte sera débitée à la fin du trajet.',
+  },
+  facts: {
+    reference: 'Référence',
+    trip: 'Trajet',
+    child: 'Enfant',
+    meetContact: 'Attendu par',
+    recipient: 'Destinataire',
+    note: 'Note',
+  },
+  receipts: {
+    title: 'Documents',
+    receipt: 'Reçu {{number}}',
+    credit_note: 'Avoir {{number}}',
+    failed: 'Les reçus n’ont pas pu être chargés.',
+  },
+};
