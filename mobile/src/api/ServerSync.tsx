@@ -24,7 +24,8 @@ export function ServerSync() {
     enabled: hasSession,
   });
   useEffect(() => monitorConnectivity(), []);
-  useConfig();
+  // Fetching at every start also detects an unreachable server while signed out.
+  useConfig(0);
   useSocketConnection();
   return null;
 }

@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
+import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useIsOffline } from '@/stores/connectivity';
 import { useSessionStore } from '@/stores/session';
 
@@ -13,9 +13,7 @@ import { connectSocket } from './socket';
 export function useSocketConnection(): void {
   const accessToken = useSessionStore((state) => (state.user ? state.accessToken : null));
   const isOffline = useIsOffline();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isInForeground = useIsInForeground();
   useEffect(
     () => (accessToken && isInForeground && !isOffline ? connectSocket(accessToken) : undefined),
     [accessToken, isInForeground, isOffline],
