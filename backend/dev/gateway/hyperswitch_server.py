@@ -17,6 +17,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 
+from cabriole.core.clock import get_current_time
 from dev.gateway import hyperswitch_schemas as schemas
 from dev.gateway.card_page import create_card_page_router
 from dev.gateway.card_page_text import TEXTS
@@ -42,7 +43,7 @@ def create_api_router(processor: Processor) -> APIRouter:
     @router.post("/customers")
     async def create_customer(body: schemas.CustomerRequest) -> Json:
         processor.create_customer(body.customer_id)
-        return {"customer_id": body.customer_id}
+        return {"customer_id": body.customer_id, "created_at": get_current_time()}
 
     @router.post("/payments")
     async def create_payment(

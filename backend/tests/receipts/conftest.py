@@ -1,3 +1,3 @@
-from tests.payments.conftest import create_scenario, scenario
+from tests.payments.conftest import create_payer, payer
 
-__all__ = ["create_scenario", "scenario"]
+__all__ = ["create_payer", "payer"]

@@ -7,7 +7,7 @@ from cabriole.receipts import export
 
 
 @pytest.fixture
-def request_export(create_scenario, create_account):
+def request_export(create_payer, create_account):
     async def request(first_day="2027-03-01", last_day="2027-03-01"):
         admin = await create_account("admin")
         parameters = {"from": first_day, "to": last_day}
@@ -20,8 +20,8 @@ def read_rows(response):
     return list(csv.DictReader(response.content.decode("utf-8-sig").splitlines(), delimiter=";"))
 
 
-async def test_file_is_in_the_dialect_of_french_excel(scenario, request_export):
-    order = await scenario.complete_ride()
+async def test_file_is_in_the_dialect_of_french_excel(payer, request_export):
+    order = await payer.complete_ride()
 
     header, row, end = (await request_export()).content.decode().split("\r\n")
 
@@ -33,8 +33,8 @@ async def test_file_is_in_the_dialect_of_french_excel(scenario, request_export):
     assert end == ""
 
 
-async def test_credit_note_is_negative(scenario, request_export):
-    await scenario.refund_order(await scenario.complete_ride(), 30)
+async def test_credit_note_is_negative(payer, request_export):
+    await payer.refund_order(await payer.complete_ride(), 30)
 
     _, note = read_rows(await request_export())
 
@@ -50,26 +50,26 @@ async def test_credit_note_is_negative(scenario, request_export):
         ('Zoé;"Z"\n=1', 'Zoé;"Z" =1 Martin'),
     ],
 )
-async def test_name_stays_text(create_scenario, request_export, first_name, expected_cell):
-    await (await create_scenario(first_name=first_name)).complete_ride()
+async def test_name_stays_text(create_payer, request_export, first_name, expected_cell):
+    await (await create_payer(first_name=first_name)).complete_ride()
 
     [row] = read_rows(await request_export())
 
     assert row["Client"] == expected_cell
 
 
-async def test_days_are_those_of_paris(scenario, request_export):
-    scenario.clock.move_to(datetime(2027, 3, 1, 23, 30, tzinfo=UTC))
-    await scenario.complete_ride()
+async def test_days_are_those_of_paris(payer, request_export):
+    payer.clock.move_to(datetime(2027, 3, 1, 23, 30, tzinfo=UTC))
+    await payer.complete_ride()
 
     assert read_rows(await request_export("2027-03-01", "2027-03-01")) == []
     assert len(read_rows(await request_export("2027-03-02", "2027-03-02"))) == 1
 
 
-async def test_batches_skip_and_repeat_no_row(scenario, request_export, monkeypatch):
+async def test_batches_skip_and_repeat_no_row(payer, request_export, monkeypatch):
     monkeypatch.setattr(export, "BATCH_SIZE", 2)
     for _ in range(3):
-        await scenario.complete_ride()
+        await payer.complete_ride()
 
     rows = read_rows(await request_export())
 

@@ -1,12 +1,9 @@
-import asyncio
-import socket
-
 import pytest
-import uvicorn
 
 from cabriole.adapters.hyperswitch import HyperswitchPaymentGateway
 from dev.gateway.hyperswitch_server import create_hyperswitch_app
 from dev.gateway.processor import Processor
+from tests.servers import serve_app
 
 API_KEY = "test-key"
 
@@ -18,13 +15,8 @@ def processor(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 async def hyperswitch_url(processor):
-    app = create_hyperswitch_app(processor, API_KEY)
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=1))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        serve_task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await serve_task
+    async with serve_app(create_hyperswitch_app(processor, API_KEY)) as url:
+        yield url
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""One customer's orders and payments, driven through the HTTP API."""
+"""One customer's cards, orders and bills, driven through the HTTP API."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -9,38 +9,32 @@ from cabriole.core.clock import get_current_time
 from cabriole.dispatch.deadlines import apply_deadlines
 from cabriole.orders.renewal import renew_authorizations
 from cabriole.payments.tasks import JOBS
-from dev.geo.addresses import CHECK_DROPOFF, CHECK_PICKUP
+from tests.scenarios import (
+    Scenario,
+    confirm_quote,
+    create_trip,
+    format_time_from_now,
+    get_json,
+    read_body,
+    start_duty,
+)
 
 RETURN_URL = "cabriole://card"
-RIDE = {
-    "type": "ride",
-    "pickup": CHECK_PICKUP.model_dump(),
-    "dropoff": CHECK_DROPOFF.model_dump(),
-    "passengers": 1,
-}
+RIDE = create_trip()
 # Exceeds both a lease and the longest backoff.
 RECOVERY_DELAY = timedelta(minutes=6)
 
 
 def create_tour(minutes):
-    return {"type": "tour", "pickup": RIDE["pickup"], "tourMinutes": minutes, "passengers": 1}
+    return create_trip("tour", tourMinutes=minutes)
 
 
 def schedule_trip(trip, hours):
-    return {**trip, "scheduledAt": (get_current_time() + timedelta(hours=hours)).isoformat()}
-
-
-def read_body(response):
-    assert response.is_success, response.text
-    return response.json()
-
-
-def read_error(response):
-    return response.status_code, response.json()["code"]
+    return {**trip, "scheduledAt": format_time_from_now(hours=hours)}
 
 
 @dataclass
-class Scenario:
+class Payer:
     context: object
     clock: object
     create_account: object
@@ -99,38 +93,29 @@ class Scenario:
         return read_body(await self.customer.client.post("/quotes", json=trip))
 
     async def confirm_quote(self, quote):
-        return await self.customer.client.post("/orders", json={"quoteId": quote["id"]})
+        return await confirm_quote(self.customer, quote)
 
     async def create_order(self, trip=RIDE):
         return read_body(await self.confirm_quote(await self.create_quote(trip)))
 
-    async def get_order(self, order):
-        return read_body(await self.customer.client.get(f"/orders/{order['id']}"))
+    def get_scenario(self, order, driver=None):
+        return Scenario(order, self.customer, driver, self.support)
 
-    async def change_state(self, actor, order, state, **fields):
-        body = {"state": state, **fields}
-        return await actor.client.patch(f"/orders/{order['id']}/state", json=body)
+    async def get_order(self, order):
+        return await self.get_scenario(order).get_order()
 
     async def send_driver(self, order):
         """Bring the order to driver_en_route with a new driver, and return that driver."""
-        driver = await self.create_account("driver")
-        duty = {"onDuty": True, "lat": CHECK_PICKUP.lat, "lon": CHECK_PICKUP.lon}
-        read_body(await driver.client.put("/driver/duty", json=duty))
-        path = f"/support/orders/{order['id']}/assign"
-        read_body(await self.support.client.post(path, json={"driverId": str(driver.id)}))
-        read_body(await self.change_state(driver, order, "driver_en_route"))
-        return driver
-
-    async def start_order(self, order, driver=None):
-        driver = driver or await self.send_driver(order)
-        read_body(await self.change_state(driver, order, "arrived"))
-        code = order["pickupCode"]
-        read_body(await self.change_state(driver, order, "in_progress", pickupCode=code))
-        return driver
+        scenario = self.get_scenario(order, await self.create_account("driver"))
+        await start_duty(scenario.driver)
+        read_body(await scenario.assign_driver())
+        read_body(await scenario.make_step("driver_en_route"))
+        return scenario.driver
 
     async def complete_order(self, order, driver=None):
-        driver = await self.start_order(order, driver)
-        read_body(await self.change_state(driver, order, "completed"))
+        scenario = self.get_scenario(order, driver or await self.send_driver(order))
+        for state in ("arrived", "in_progress", "completed"):
+            read_body(await scenario.make_step(state))
 
     async def complete_ride(self):
         """Order and complete a ride, then run the jobs that charge it."""
@@ -144,15 +129,13 @@ class Scenario:
             await self.advance_time(timedelta(hours=hours))
 
     async def cancel_order(self, order, **fields):
-        reason = "Customer called"
-        read_body(
-            await self.change_state(self.support, order, "cancelled", reason=reason, **fields)
-        )
+        read_body(await self.get_scenario(order).cancel_order(**fields))
 
     async def prepare_edit(self, order, trip):
-        path = f"/support/orders/{order['id']}"
-        version = read_body(await self.support.client.get(path))["version"]
-        preview = read_body(await self.support.client.post(f"{path}/preview", json=trip))
+        """Return the edit as an operator's screen holds it, so that two can be sent at once."""
+        scenario = self.get_scenario(order)
+        version = (await scenario.get_support_order())["version"]
+        preview = read_body(await scenario.preview_edit(**trip))
         return {"trip": trip, "version": version, "expectedTotalCents": preview["totalCents"]}
 
     async def send_edit(self, order, edit):
@@ -173,11 +156,10 @@ class Scenario:
         return await self.support.client.post(path, json={"reason": "Customer unreachable"})
 
     async def get_payments(self, order):
-        return read_body(await self.support.client.get(f"/support/orders/{order['id']}/payments"))
+        return await get_json(self.support, f"/support/orders/{order['id']}/payments")
 
     async def get_bill(self, order):
         return (await self.get_payments(order))["bill"]
 
     async def list_receipts(self, order, reader=None):
-        client = (reader or self.customer).client
-        return read_body(await client.get(f"/orders/{order['id']}/receipts"))
+        return await get_json(reader or self.customer, f"/orders/{order['id']}/receipts")
