@@ -37,6 +37,11 @@ interface OrderMarkerProps extends SelectableMarkerProps {
   tone?: 'accent' | 'warning';
 }
 
+interface CityMarkerProps extends PositionProps {
+  name: string;
+  showsName: boolean;
+}
+
 /** Centres `children` on the marker's position, with room for their shadow and for `label`. */
 function MarkerFrame({ label, children }: { label?: string; children: ReactNode }) {
   const styles = useStyles();
@@ -90,6 +95,24 @@ export function DropoffMarker({ position }: PositionProps) {
     >
       <MarkerFrame>
         <View style={[styles.dot, styles.square]} />
+      </MarkerFrame>
+    </MapMarker>
+  );
+}
+
+/** A served city on the map of France. */
+export function CityMarker({ position, name, showsName }: CityMarkerProps) {
+  const styles = useStyles();
+  return (
+    <MapMarker
+      position={position}
+      accessibilityLabel={name}
+      testID="city-marker"
+      zIndex={showsName ? Z_INDEX.address : Z_INDEX.user}
+      appearanceKey={useTheme().scheme}
+    >
+      <MarkerFrame label={showsName ? name : undefined}>
+        <View style={[styles.dot, styles.cityDot]} />
       </MarkerFrame>
     </MapMarker>
   );
@@ -211,6 +234,7 @@ const useStyles = createStyles(({ colors, scheme }) => {
     },
     square: { borderRadius: 6, backgroundColor: colors.text },
     selectedDot: { width: 30, height: 30 },
+    cityDot: { width: 12, height: 12, borderWidth: 2 },
     userDot: { width: 16, height: 16, borderWidth: 3, backgroundColor: colors.textSecondary },
     halo: {
       position: 'absolute',

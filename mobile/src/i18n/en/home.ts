@@ -72,6 +72,7 @@ export const home: typeof french = {
     unknown: 'City',
     withArrival: '{{cityName}} · {{duration}} away',
     search: 'Search for a city',
+    searchExample: 'Paris, Lyon, Nice…',
     here: 'You are here',
     noMatch: 'Cabriole does not serve this city yet',
     showAll: 'Show all cities',

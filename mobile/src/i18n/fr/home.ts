@@ -49,7 +49,7 @@ export const home = {
     },
     denied: {
       title: 'Localisation désactivée',
-      message: 'Vous pouvez commander avec une adresse.',
+      message: 'Une adresse suffit pour commander.',
     },
     timedOut: {
       title: 'Position introuvable',
@@ -70,6 +70,7 @@ export const home = {
     unknown: 'Ville',
     withArrival: '{{cityName}} · à {{duration}}',
     search: 'Rechercher une ville',
+    searchExample: 'Paris, Lyon, Nice…',
     here: 'Vous êtes ici',
     noMatch: 'Cabriole ne dessert pas encore cette ville',
     showAll: 'Voir toutes les villes',

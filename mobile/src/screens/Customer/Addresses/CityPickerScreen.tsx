@@ -47,7 +47,9 @@ export function CityPickerScreen({ navigation }: CustomerScreenProps<'CityPicker
 
   function describeDistance(city: ServedCity): string | undefined {
     if (!devicePosition) return undefined;
-    return findCityAt([city], devicePosition) ? t('city.here') : formatDistance(getDistanceM(city));
+    return findCityAt([city], devicePosition)
+      ? t('city.here')
+      : formatDistance(Math.round(getDistanceM(city) / 1000) * 1000);
   }
 
   function handleSelect(city: ServedCity) {
@@ -66,6 +68,7 @@ export function CityPickerScreen({ navigation }: CustomerScreenProps<'CityPicker
       <View style={styles.field}>
         <TextField
           label={t('city.search')}
+          placeholder={t('city.searchExample')}
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_QUERY_LENGTH}

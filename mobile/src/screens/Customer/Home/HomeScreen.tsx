@@ -1,4 +1,5 @@
 import {
+  CityMarker,
   DropoffMarker,
   getZonePoints,
   type MapCamera,
@@ -20,6 +21,9 @@ import { HomeMenu } from './HomeMenu';
 import { HomeSheet } from './HomeSheet';
 import { useNearbyVehicles } from './useNearbyVehicles';
 import { usePickupPrefill } from './usePickupPrefill';
+
+/** More names would overlap on the map of France. */
+const LABELLED_CITY_NAMES = ['Paris', 'Lyon', 'Nice', 'Bordeaux', 'Nantes', 'Strasbourg'];
 
 export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
   const cities = useCities();
@@ -53,6 +57,16 @@ export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
       topContent={<HomeAddressCard isLocating={locationStatus === 'locating'} />}
       mapContent={
         <>
+          {!city &&
+            !center &&
+            cities.map(({ id, name, center: cityCenter }) => (
+              <CityMarker
+                key={id}
+                position={cityCenter}
+                name={name}
+                showsName={LABELLED_CITY_NAMES.includes(name)}
+              />
+            ))}
           {city && !center && <ZonePolygon zone={city.zone} />}
           {devicePosition && <UserMarker position={devicePosition} />}
           {ownAddress && <OwnAddressMarker position={ownAddress} />}
