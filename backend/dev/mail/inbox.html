@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Development inbox</title>
     <style>
-      :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
+      :root { color-scheme: light dark; background: Canvas; font: 16px/1.5 system-ui, sans-serif; }
       body { max-width: 760px; margin: 0 auto; padding: 24px 16px; }
       form { display: flex; gap: 8px; margin-bottom: 16px; }
       input, button { font: inherit; padding: 8px 12px; }
