@@ -35,6 +35,8 @@ export function monitorConnectivity(): () => void {
       refetchActiveQueries();
     }
   });
+  // iOS may launch the app in the background to deliver a driver's position.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (status) =>
     focusManager.setFocused(status !== 'background'),
   );

@@ -2,6 +2,8 @@ import type { PathConfigMap } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { useOrderUpdates } from '@/screens/Customer/Tracking/useOrderUpdates';
+
 import { homeLinks, homeScreens } from './routes/homeRoutes';
 import { orderingLinks, orderingScreens } from './routes/orderingRoutes';
 import { profileLinks, profileScreens } from './routes/profileRoutes';
@@ -22,6 +24,7 @@ export const customerLinks: PathConfigMap<CustomerParamList> = {
 };
 
 export function CustomerNavigator() {
+  useOrderUpdates();
   return (
     <Stack.Navigator initialRouteName="Home" screenOptions={stackScreenOptions}>
       {screenEntries.map(([name, component]) => (

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { useCountdown } from '@/hooks/useCountdown';
+import { spacing } from '@/theme';
 
 const CODE_LENGTH = 6;
 
@@ -71,7 +73,9 @@ export function CodeStep({ email, resendAt, onBack, ...props }: CodeStepProps) {
         />
       }
     >
-      <Text color="textSecondary">{t('code.sentTo', { email })}</Text>
+      <Text color="textSecondary" style={styles.intro}>
+        {t('code.sentTo', { email })}
+      </Text>
       <CodeInput
         label={t('code.label')}
         length={CODE_LENGTH}
@@ -83,19 +87,31 @@ export function CodeStep({ email, resendAt, onBack, ...props }: CodeStepProps) {
         onComplete={props.onComplete ?? submitCode}
       />
       {props.renderFields?.(() => submitCode(code))}
-      <Button
-        label={
-          secondsUntilResend > 0
-            ? t('code.resendIn', { seconds: secondsUntilResend })
-            : t('code.resend')
-        }
-        variant="text"
-        size="small"
-        disabled={secondsUntilResend > 0}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate()}
-      />
+      {secondsUntilResend > 0 ? (
+        <Text
+          variant="label"
+          color="textSecondary"
+          align="center"
+          isTabular
+          style={styles.countdown}
+        >
+          {t('code.resendIn', { seconds: secondsUntilResend })}
+        </Text>
+      ) : (
+        <Button
+          label={t('code.resend')}
+          variant="text"
+          size="small"
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
+      )}
       {props.secondaryAction}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { marginBottom: spacing.sm },
+  countdown: { paddingVertical: spacing.md },
+});

@@ -35,6 +35,7 @@ export function EmailStep({ title, intro, defaultEmail, onSubmit }: EmailStepPro
         control={form.control}
         name="email"
         label={t('fields.email')}
+        autoFocus={defaultEmail === ''}
         enterKeyHint="send"
         onSubmitEditing={submission.submit}
         {...emailInputProps}

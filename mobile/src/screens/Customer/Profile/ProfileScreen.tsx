@@ -6,25 +6,22 @@ import { getErrorMessage } from '@/api/errors';
 import { signOut } from '@/api/session';
 import { downloadAndShareFile } from '@/api/shareFile';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import type { CustomerScreenProps } from '@/navigation/types';
 import { AccountSettings } from '@/screens/Account/AccountSettings';
+import { IdentityCard } from '@/screens/Account/IdentityCard';
 import { useCurrentUser } from '@/stores/session';
-import { createStyles, radius, sizes, spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import { formatCard } from '@/utils/card';
 import { formatPhone } from '@/utils/phone';
 
 export function ProfileScreen({ navigation }: CustomerScreenProps<'Profile'>) {
   const { t } = useTranslation(['profile', 'common']);
-  const styles = useStyles();
   const { colors } = useTheme();
-  const { firstName, lastName, email, phone, card } = useCurrentUser();
-  const initials = [firstName, lastName].map((name) => [...name][0]).join('');
+  const { phone, card } = useCurrentUser();
   const dataExport = useMutation({
     mutationFn: () =>
       downloadAndShareFile({
@@ -37,19 +34,7 @@ export function ProfileScreen({ navigation }: CustomerScreenProps<'Profile'>) {
 
   return (
     <Screen testID="profile-screen" title={t('title')}>
-      <Card style={styles.identity}>
-        <View style={styles.avatar} aria-hidden>
-          <Text variant="title" color="onAccent" allowFontScaling={false}>
-            {initials.toUpperCase()}
-          </Text>
-        </View>
-        <View style={styles.names}>
-          <Text weight="semibold">{`${firstName} ${lastName}`}</Text>
-          <Text variant="label" color="textSecondary" numberOfLines={2}>
-            {email}
-          </Text>
-        </View>
-      </Card>
+      <IdentityCard />
       <View>
         <ListRow
           icon="account-outline"
@@ -95,16 +80,3 @@ export function ProfileScreen({ navigation }: CustomerScreenProps<'Profile'>) {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  avatar: {
-    width: sizes.button,
-    height: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.card,
-    backgroundColor: colors.accent,
-  },
-  names: { flex: 1 },
-}));
