@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DriverOrder } from '@/api/generated';
+import { Notice } from '@/components/Notice';
+import { describeTrip } from '@/components/order/describeTrip';
+import { PARCEL_WEIGHTS_KG } from '@/components/order/ParcelSizeField';
+import { formatRelativeDateTime } from '@/utils/dates';
+
+import { DetailLine } from '../DetailLine';
+
+/** The child and the helmet reminder, and the customer's note. */
+export function OrderInstructions({ order: { contacts } }: { order: DriverOrder }) {
+  const { t } = useTranslation('driver');
+  return (
+    <>
+      {contacts?.childName ? (
+        <Notice
+          tone="accent"
+          icon="racing-helmet"
+          title={t('order.child', { name: contacts.childName })}
+          message={t('order.helmet')}
+        />
+      ) : null}
+      {contacts?.note ? (
+        <Notice icon="note-text-outline" title={t('order.note')} message={contacts.note} />
+      ) : null}
+    </>
+  );
+}
+
+/** What the driver carries, and from when. */
+export function OrderLoad({ order }: { order: DriverOrder }) {
+  const { t } = useTranslation(['driver', 'common']);
+  const { type, state, parcelSize, passengers, tourMinutes, scheduledAt } = order;
+  const load = parcelSize
+    ? t('order.parcel', { size: parcelSize, weightKg: PARCEL_WEIGHTS_KG[parcelSize] })
+    : describeTrip({ passengers, tourMinutes });
+  return (
+    <>
+      <DetailLine
+        icon={parcelSize ? 'package-variant-closed' : 'account-outline'}
+        text={`${t(`common:orderType.${type}`)} · ${load}`}
+      />
+      {scheduledAt !== null && state !== 'in_progress' && (
+        <DetailLine
+          icon="clock-outline"
+          text={t('proposal.scheduled', { time: formatRelativeDateTime(scheduledAt) })}
+        />
+      )}
+    </>
+  );
+}
