@@ -96,6 +96,19 @@ test('returns to sign-in when the session is revoked', async ({ api, openWindow 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
 
+test('restores the order form after a 401 and a new sign-in', async ({ api, openWindow, t }) => {
+  const customer = await api.createAccount('customer');
+  const page = await openWindow(customer, { path: '/order' });
+  const noteInput = page.getByRole('textbox', { name: t('ordering:fields.note') });
+  await getButton(page, 'Note').click();
+  await noteInput.fill('Ring twice');
+
+  await api.post(customer, '/auth/logout', {});
+  await signInWithPassword(page, customer.email, customer.password);
+
+  await expect(noteInput).toHaveValue('Ring twice');
+});
+
 test('leaves nothing of a customer on the device after sign-out', async ({
   orders,
   openWindow,

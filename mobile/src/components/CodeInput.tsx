@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { createStyles, radius, spacing, typography } from '@/theme';
+import { createStyles, radius, sizes, spacing, typography } from '@/theme';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -86,10 +86,10 @@ const useStyles = createStyles(({ colors }) => ({
   cells: { flexDirection: 'row', gap: spacing.sm },
   cell: {
     flex: 1,
-    height: 64,
+    height: sizes.input,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.input,
+    borderRadius: radius.small,
     borderWidth: 2,
     borderColor: colors.card,
     backgroundColor: colors.card,

@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { usePreferencesStore } from '@/stores/preferences';
 
@@ -22,8 +23,17 @@ export const themes: Record<ColorScheme, Theme> = {
   dark: createTheme('dark', darkColors),
 };
 
+function getSystemScheme(): ColorScheme {
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+// One subscription for the app: on the web, `useColorScheme` subscribes again at every render of
+// every component, and misses a change that happens in between.
+const useSystemScheme = create<ColorScheme>(getSystemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(getSystemScheme()));
+
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useSystemScheme();
   const preference = usePreferencesStore((state) => state.theme);
   return themes[preference === 'system' ? systemScheme : preference];
 }

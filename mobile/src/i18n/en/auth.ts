@@ -9,7 +9,7 @@ export const auth: typeof french = {
     fastTitle: 'Fast',
     fastText: 'Along the cycle lanes',
     economicalTitle: 'Economical',
-    economicalText: 'A fixed price, known before you go',
+    economicalText: 'A fixed price, known up front',
     signUp: 'Create an account',
     signIn: 'Sign in',
   },

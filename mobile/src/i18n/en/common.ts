@@ -32,7 +32,7 @@ export const common: typeof french = {
   },
   connectivity: {
     offline: 'Offline',
-    unreachable: 'Server unreachable. Trying again…',
+    unreachable: 'Server unreachable, retrying…',
   },
   route: { pickup: 'Pickup', dropoff: 'Drop-off' },
   dates: { today: 'Today', tomorrow: 'Tomorrow', yesterday: 'Yesterday' },

@@ -7,7 +7,7 @@ export const auth = {
     fastTitle: 'Rapide',
     fastText: 'Par les pistes cyclables',
     economicalTitle: 'Économique',
-    economicalText: 'Un prix fixe, connu avant de partir',
+    economicalText: 'Un prix fixe, connu d’avance',
     signUp: 'Créer un compte',
     signIn: 'Se connecter',
   },

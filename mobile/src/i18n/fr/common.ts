@@ -30,7 +30,7 @@ export const common = {
   },
   connectivity: {
     offline: 'Hors ligne',
-    unreachable: 'Serveur injoignable. Nouvel essai en cours…',
+    unreachable: 'Serveur injoignable, reconnexion…',
   },
   route: { pickup: 'Départ', dropoff: 'Arrivée' },
   dates: { today: 'Aujourd’hui', tomorrow: 'Demain', yesterday: 'Hier' },
