@@ -1,3 +1,6 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import './map.css';
+
 import { AttributionControl, Map as MapLibreMap } from 'maplibre-gl';
 import { type CSSProperties, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +12,6 @@ import { fontFamilies, useTheme } from '@/theme';
 
 import { calculateViewport, completePadding, getVisibleSize, type MapSize } from './camera';
 import { EMPTY_STYLE, MapLibreContext, preserveOverlays } from './maplibre';
-import { MAPLIBRE_STYLE_SHEET } from './maplibreStyleSheet';
 import { ZonePolygon } from './shapes';
 import type { MapViewProps } from './types';
 import { useCameraControl } from './useCameraControl';
@@ -19,7 +21,6 @@ function createMap(container: HTMLElement): MapLibreMap {
     container,
     style: EMPTY_STYLE,
     attributionControl: false,
-    boxZoom: false,
     dragRotate: false,
     touchPitch: false,
     maxPitch: 0,
@@ -120,9 +121,6 @@ export function MapView(props: MapViewProps) {
 
   return (
     <View style={styles.map} onLayout={({ nativeEvent }) => handleResize(nativeEvent.layout)}>
-      <style href="maplibre" precedence="default">
-        {MAPLIBRE_STYLE_SHEET}
-      </style>
       <div ref={containerRef} data-testid="map" style={containerStyle} />
       <MapLibreContext value={map}>
         {config && !styleUrl && <ServedZones />}

@@ -109,7 +109,7 @@ export function CityMarker({ position, name, showsName }: CityMarkerProps) {
       accessibilityLabel={name}
       testID="city-marker"
       zIndex={showsName ? Z_INDEX.address : Z_INDEX.user}
-      appearanceKey={useTheme().scheme}
+      appearanceKey={[useTheme().scheme, showsName].join()}
     >
       <MarkerFrame label={showsName ? name : undefined}>
         <View style={[styles.dot, styles.cityDot]} />

@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
-import { createStyles, durations, sizes, spacing } from '@/theme';
+import { createStyles, durations, radius, sizes, spacing } from '@/theme';
 
 import { SheetLayoutContext } from './SheetLayoutContext';
 import {
@@ -126,6 +126,11 @@ const useStyles = createStyles(({ colors }) => ({
   },
   content: { paddingTop: spacing.xs },
   details: { paddingTop: spacing.md },
-  footer: { backgroundColor: colors.sheet },
+  // Without a GPU, Chromium crops the wrong edge of a WebGL canvas that a square opaque layer covers.
+  footer: {
+    borderTopLeftRadius: radius.small,
+    borderTopRightRadius: radius.small,
+    backgroundColor: colors.sheet,
+  },
   footerContent: { paddingTop: spacing.md, gap: spacing.sm },
 }));

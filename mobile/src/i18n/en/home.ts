@@ -17,8 +17,8 @@ export const home: typeof french = {
   },
   offline: 'You can order as soon as you are back online.',
   card: {
-    title: 'A card is needed to order',
-    message: 'Enter it once. You are charged on arrival.',
+    title: 'Ready to ride?',
+    message: 'Save your card once. It is charged on arrival.',
     add: 'Add a card',
   },
   nextOrder: {

@@ -15,8 +15,8 @@ export const home = {
   },
   offline: 'Vous pourrez commander dès le retour de la connexion.',
   card: {
-    title: 'Une carte pour commander',
-    message: 'Saisie une seule fois, débitée à l’arrivée.',
+    title: 'Prêt à rouler ?',
+    message: 'Enregistrez votre carte une fois, elle est débitée à l’arrivée.',
     add: 'Ajouter une carte',
   },
   nextOrder: {

@@ -1,5 +1,4 @@
 import {
-  CityMarker,
   DropoffMarker,
   getZonePoints,
   type MapCamera,
@@ -10,6 +9,7 @@ import {
 } from '@/components/map';
 import { MapScreen } from '@/components/sheet';
 import { useCities } from '@/location/cities';
+import { isSamePosition } from '@/location/coordinates';
 import type { CustomerScreenProps } from '@/navigation/types';
 import { refreshDevicePosition, useDevicePositionStore } from '@/stores/devicePosition';
 import { getOwnAddressField, useOrderDraftStore } from '@/stores/orderDraft';
@@ -19,11 +19,9 @@ import { CityPill } from './CityPill';
 import { HomeAddressCard } from './HomeAddressCard';
 import { HomeMenu } from './HomeMenu';
 import { HomeSheet } from './HomeSheet';
+import { ServedCityMarkers } from './ServedCityMarkers';
 import { useNearbyVehicles } from './useNearbyVehicles';
 import { usePickupPrefill } from './usePickupPrefill';
-
-/** More names would overlap on the map of France. */
-const LABELLED_CITY_NAMES = ['Paris', 'Lyon', 'Nice', 'Bordeaux', 'Nantes', 'Strasbourg'];
 
 export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
   const cities = useCities();
@@ -38,13 +36,14 @@ export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
   const center = ownAddress ?? (isInCity(devicePosition) ? devicePosition : undefined);
   const overview = city ? getZonePoints(city.zone) : cities.map((served) => served.center);
   const camera: MapCamera = center ? { center } : { points: overview };
+  const isAtOwnAddress = ownAddress && devicePosition && isSamePosition(ownAddress, devicePosition);
   const OwnAddressMarker = ownField === 'pickup' ? PickupMarker : DropoffMarker;
 
   return (
     <MapScreen
       testID="home"
       camera={camera}
-      showsRecenterButton
+      showsRecenterButton={Boolean(city ?? center)}
       onRecenter={() => void refreshDevicePosition()}
       topLeft={<HomeMenu />}
       topRight={
@@ -57,18 +56,9 @@ export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
       topContent={<HomeAddressCard isLocating={locationStatus === 'locating'} />}
       mapContent={
         <>
-          {!city &&
-            !center &&
-            cities.map(({ id, name, center: cityCenter }) => (
-              <CityMarker
-                key={id}
-                position={cityCenter}
-                name={name}
-                showsName={LABELLED_CITY_NAMES.includes(name)}
-              />
-            ))}
+          {!city && !center && <ServedCityMarkers />}
           {city && !center && <ZonePolygon zone={city.zone} />}
-          {devicePosition && <UserMarker position={devicePosition} />}
+          {devicePosition && !isAtOwnAddress && <UserMarker position={devicePosition} />}
           {ownAddress && <OwnAddressMarker position={ownAddress} />}
           {nearby?.vehicles.map((vehicle, index) => (
             // The vehicles are anonymous: keyed by position, none glides to another's place.
