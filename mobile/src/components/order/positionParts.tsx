@@ -13,12 +13,12 @@ import { formatDuration } from '@/utils/format';
 
 const POSITION_DELAY_THRESHOLD_MS = 60_000;
 
-export interface PositionProps {
+interface PositionProps {
   position: DriverPosition;
 }
 
-function useIsDelayed(position: DriverPosition): boolean {
-  return useHasPassed(position.at, POSITION_DELAY_THRESHOLD_MS);
+export function useIsDelayed(position: DriverPosition | null): boolean {
+  return useHasPassed(position?.at, POSITION_DELAY_THRESHOLD_MS);
 }
 
 export function DriverMarker({ position, driverName }: PositionProps & { driverName: string }) {

@@ -5,7 +5,7 @@ import { CodeCard } from '@/components/order/CodeCard';
 import { DriverCard } from '@/components/order/DriverCard';
 import { OrderProgress } from '@/components/order/OrderProgress';
 import { getStageSubtitle, getStageTitle, type OrderStage } from '@/components/order/orderStage';
-import { ArrivalEstimate, PositionAge } from '@/components/order/positionParts';
+import { ArrivalEstimate, PositionAge, useIsDelayed } from '@/components/order/positionParts';
 import { SheetHeading } from '@/components/order/SheetHeading';
 import { RouteCard } from '@/components/RouteCard';
 import { Text } from '@/components/Text';
@@ -21,7 +21,7 @@ function getDropoffTime({ state, dropoff, position, durationS }: SharedOrder): n
 export function SharedOrderStatus({ order, stage }: { order: SharedOrder; stage: OrderStage }) {
   const { t } = useTranslation('tracking');
   const { driver, position, handoverCode } = order;
-  const dropoffTime = getDropoffTime(order);
+  const dropoffTime = useIsDelayed(position) ? null : getDropoffTime(order);
   const isApproach = stage === 'driver_en_route' || stage === 'arrived';
   return (
     <>

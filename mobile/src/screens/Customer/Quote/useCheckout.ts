@@ -51,6 +51,7 @@ export function useCheckout(request: QuoteRequest, onConfirmed: (order: Customer
     onSuccess(order) {
       queryClient.setQueryData(getOrderKey(order.id), order);
       invalidateOrderLists();
+      onConfirmed(order);
     },
   });
 
@@ -80,7 +81,7 @@ export function useCheckout(request: QuoteRequest, onConfirmed: (order: Customer
     hasUnknownOutcome,
     confirmationError: isRefused ? null : confirmationError,
     clearConfirmationError: confirmation.reset,
-    confirmQuote: (quoteId: string) => confirmation.mutate(quoteId, { onSuccess: onConfirmed }),
+    confirmQuote: confirmation.mutate,
   };
 }
 
