@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { MAX_EMAIL_LENGTH } from '@/utils/validation';
+
+import { SearchField } from '../../components/SearchField';
+import { StaffDialog } from './StaffDialog';
+import type { StaffKind } from './staffQueries';
+
+export function InviteButton({ kind, onOpen }: { kind: StaffKind; onOpen: () => void }) {
+  const { t } = useTranslation('admin');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t(kind === 'driver' ? 'staff.inviteDriver' : 'staff.inviteOperator')}
+        icon="plus"
+        size="small"
+        onPress={() => {
+          onOpen();
+          setIsOpen(true);
+        }}
+      />
+      {isOpen && <StaffDialog kind={kind} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+interface StaffSearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function StaffSearchField(props: StaffSearchFieldProps) {
+  return (
+    <View style={styles.search}>
+      <SearchField maxLength={MAX_EMAIL_LENGTH} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ search: { width: 320 } });
