@@ -1,0 +1,131 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { BoardOrder, FleetDriver, StaffCity, SupportOrder } from '@/api/generated';
+import { listFleetDriversOptions } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  decodeRoute,
+  DropoffMarker,
+  getZonePoints,
+  MapView,
+  OrderMarker,
+  PickupMarker,
+  RouteLine,
+  VehicleMarker,
+} from '@/components/map';
+import { useHasPassed } from '@/hooks/useHasPassed';
+import type { Coordinates } from '@/location/coordinates';
+import { spacing } from '@/theme';
+
+import { liveQueryOptions } from '../liveQueries';
+
+/** Automatic dispatch ignores a driver whose position is older than this. */
+const STALE_POSITION_AGE_MS = 120_000;
+const MAP_PADDING = {
+  top: spacing.lg,
+  bottom: spacing.lg,
+  left: spacing.sm,
+  right: spacing.sm,
+};
+const ENDED_STATES = ['completed', 'cancelled', 'no_driver'];
+
+function getDriverPosition({ lastLat, lastLon }: FleetDriver): Coordinates | null {
+  return lastLat === null || lastLon === null ? null : { lat: lastLat, lon: lastLon };
+}
+
+interface DriverMarkerProps {
+  driver: FleetDriver;
+  isSelected: boolean;
+  onOpenOrder: (orderId: string) => void;
+}
+
+function DriverMarker({ driver, isSelected, onOpenOrder }: DriverMarkerProps) {
+  const { t } = useTranslation('support');
+  const isStale = useHasPassed(driver.lastFixAt, STALE_POSITION_AGE_MS);
+  const position = getDriverPosition(driver);
+  const { firstName, vehicleLabel, activeOrderId, activeOrderReference } = driver;
+  if (!position) return null;
+  return (
+    <VehicleMarker
+      position={position}
+      label={[firstName, activeOrderReference].filter(Boolean).join(' · ')}
+      accessibilityLabel={[
+        firstName,
+        vehicleLabel,
+        activeOrderReference ?? t('driver.available'),
+      ].join(', ')}
+      size={isSelected ? 'regular' : 'small'}
+      isSelected={isSelected}
+      isStale={isStale}
+      onPress={activeOrderId ? () => onOpenOrder(activeOrderId) : undefined}
+    />
+  );
+}
+
+function getOrderPoints(order: SupportOrder, drivers: FleetDriver[]): Coordinates[] {
+  const driver = drivers.find(({ activeOrderId }) => activeOrderId === order.id);
+  const route = order.routeGeometry ? decodeRoute(order.routeGeometry) : [];
+  return [order.pickup, order.dropoff, driver ? getDriverPosition(driver) : null, ...route].filter(
+    (point) => point !== null,
+  );
+}
+
+interface BoardMapProps {
+  /** The cities that the filter selects. */
+  cities: StaffCity[];
+  cityId: string | undefined;
+  orders: BoardOrder[];
+  selectedOrder: SupportOrder | undefined;
+  onOpenOrder: (orderId: string) => void;
+}
+
+export function BoardMap({ cities, cityId, orders, selectedOrder, onOpenOrder }: BoardMapProps) {
+  const { t } = useTranslation('support');
+  const { data: drivers = [] } = useQuery({
+    ...listFleetDriversOptions({
+      query: { cityId: selectedOrder?.cityId ?? cityId, onDutyOnly: true },
+    }),
+    ...liveQueryOptions,
+  });
+
+  // Framing zones instead of markers keeps the camera still while the drivers move.
+  const busyCities = cities.filter(({ id }) => orders.some((order) => order.cityId === id));
+  const points = selectedOrder
+    ? getOrderPoints(selectedOrder, drivers)
+    : (busyCities.length > 0 ? busyCities : cities).flatMap(({ zone }) => getZonePoints(zone));
+  if (points.length === 0) return null;
+
+  return (
+    <MapView
+      accessibilityLabel={t('board.map')}
+      camera={{ points }}
+      cameraKey={selectedOrder?.id ?? cityId ?? 'all'}
+      padding={MAP_PADDING}
+    >
+      {orders
+        .filter(({ id, state }) => id !== selectedOrder?.id && !ENDED_STATES.includes(state))
+        .map((order) => (
+          <OrderMarker
+            key={order.id}
+            position={order.pickup}
+            label={selectedOrder ? undefined : order.orderReference}
+            accessibilityLabel={t('order.title', { reference: order.orderReference })}
+            tone={order.attentionReason ? 'warning' : 'accent'}
+            onPress={() => onOpenOrder(order.id)}
+          />
+        ))}
+      {drivers.map((driver) => (
+        <DriverMarker
+          // A marker is created as either a button or an image.
+          key={`${driver.id}:${driver.activeOrderId}`}
+          driver={driver}
+          isSelected={driver.activeOrderId === selectedOrder?.id}
+          onOpenOrder={onOpenOrder}
+        />
+      ))}
+      {selectedOrder?.routeGeometry ? <RouteLine geometry={selectedOrder.routeGeometry} /> : null}
+      {selectedOrder && <PickupMarker position={selectedOrder.pickup} />}
+      {selectedOrder?.dropoff && <DropoffMarker position={selectedOrder.dropoff} />}
+    </MapView>
+  );
+}

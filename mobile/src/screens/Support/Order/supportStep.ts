@@ -1,0 +1,14 @@
+import type { SupportOrder } from '@/api/generated';
+
+interface SupportStep {
+  name: 'start' | 'complete' | 'handover';
+  state: 'in_progress' | 'completed';
+}
+
+/** Returns the next step if support may make it in the driver's place. */
+export function getSupportStep({ state, type }: SupportOrder): SupportStep | null {
+  if (state === 'arrived') return { name: 'start', state: 'in_progress' };
+  if (state !== 'in_progress') return null;
+  const hasHandover = type === 'child' || type === 'delivery';
+  return { name: hasHandover ? 'handover' : 'complete', state: 'completed' };
+}
