@@ -44,7 +44,8 @@ test('secondary screens', async ({ api, openWindow, t, captureScreen }) => {
 
 for (const [name, path] of Object.entries({ home: '/', history: '/driver/history' })) {
   test(`${name} loading and error`, async ({ api, openWindow, t, captureScreen }) => {
-    const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
+    let failRequests = () => {};
+    const failure = new Promise<void>((resolve) => (failRequests = resolve));
     const page = await openWindow(await api.createAccount('driver'), {
       path,
       preparePage: (newPage) =>

@@ -92,7 +92,7 @@ export const driver = {
     next: {
       arrived: 'Je suis sur place',
       in_progress: 'Démarrer le trajet',
-      completed: 'Terminer la commande',
+      completed: 'Terminer le trajet',
     },
     directions: 'Itinéraire à vélo',
     directionsFailed: 'Aucune application de cartes n’a pu s’ouvrir.',
@@ -187,8 +187,8 @@ export const driver = {
     },
     edited: { title: 'Commande modifiée', message: 'Ce qui a changé : {{fields}}.' },
     scheduled: {
-      title: 'Nouvelle commande à venir',
-      message: 'Soyez en service à partir de {{time}} ce jour-là pour l’accepter.',
+      title: 'Nouvelle réservation',
+      message: 'Pour l’accepter, soyez en service dès {{time}}.',
     },
     fields: {
       type: 'le type',
@@ -200,7 +200,7 @@ export const driver = {
   },
   completed: {
     title: 'Commande terminée',
-    nothingToCollect: 'Rien à encaisser : le client paie par l’application.',
+    nothingToCollect: 'Rien à encaisser : le paiement est automatique.',
     continue: 'Prêt pour la suite',
   },
   upcoming: {

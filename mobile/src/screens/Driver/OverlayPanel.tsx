@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -16,11 +16,13 @@ interface OverlayPanelProps {
 /** A bottom panel above every screen, including an open drawer or dialog. */
 export function OverlayPanel({ label, footer, onClose, children }: OverlayPanelProps) {
   const styles = useStyles();
+  // An open keyboard would cover the panel's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   const panel = (
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
       <SafeAreaView edges={['top']} style={styles.backdrop}>
         <SafeAreaView edges={['bottom']} style={styles.panel}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           <View style={styles.footer}>{footer}</View>
@@ -55,6 +57,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },
+  // A browser focuses the scroll view when the panel opens, and would outline it.
+  scrollView: { outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: spacing.md, paddingTop: spacing.xxl, paddingHorizontal: spacing.xl },
   footer: { gap: spacing.sm, paddingVertical: spacing.lg, paddingHorizontal: spacing.xl },
 }));

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 import { callPhone } from '@/utils/callPhone';
+import { NO_BREAK_SPACE } from '@/utils/locale';
 import { formatPhone } from '@/utils/phone';
 
 import type { Contact } from './contacts';
@@ -15,6 +16,7 @@ import type { Contact } from './contacts';
 function ContactRow({ contact: { role, name, phone } }: { contact: Contact }) {
   const { t } = useTranslation(['driver', 'common']);
   const isSupport = role === 'support';
+  const phoneText = formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <View style={styles.row}>
       <View accessible style={styles.texts}>
@@ -22,7 +24,7 @@ function ContactRow({ contact: { role, name, phone } }: { contact: Contact }) {
           {name}
         </Text>
         <Text variant="label" color="textSecondary">
-          {isSupport ? formatPhone(phone) : `${t(`contacts.${role}`)} · ${formatPhone(phone)}`}
+          {isSupport ? phoneText : `${t(`contacts.${role}`)} · ${phoneText}`}
         </Text>
       </View>
       <IconButton

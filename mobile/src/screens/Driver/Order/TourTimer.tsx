@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useCountdown } from '@/hooks/useCountdown';
 import { spacing } from '@/theme';
@@ -16,7 +15,6 @@ export function TourTimer({ startedAt, tourMinutes }: { startedAt: string; tourM
   const color = remainingS > 0 ? 'accent' : 'warning';
   return (
     <Card accessible role="timer" style={styles.card}>
-      <Icon name="timer-outline" color={color} />
       <View style={styles.texts}>
         <Text weight="semibold">{t(remainingS > 0 ? 'order.tourTimeLeft' : 'order.tourOver')}</Text>
         <Text variant="label" color="textSecondary">
