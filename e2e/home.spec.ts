@@ -164,3 +164,21 @@ test('lists a newly saved address on Home', async ({ api, openWindow }) => {
 
   await expect(getButton(page, /Work.*Gare Part-Dieu/)).toBeVisible();
 });
+
+test('keeps the sheet at the bottom of the screen when a hidden row takes the focus', async ({
+  api,
+  openWindow,
+}) => {
+  const customer = await createCustomerWithHome(api);
+  await api.post(customer, '/me/addresses', { kind: 'other', label: 'School', ...DROPOFF });
+  const viewport = { width: 320, height: 568 };
+  const page = await openWindow(customer, { viewport });
+  await expect(getButton(page, 'Show details')).toBeInViewport();
+  const lastRow = getButton(page, 'Work');
+
+  await lastRow.focus();
+
+  await expect(getButton(page, 'Hide details')).toBeInViewport();
+  const rowBox = await lastRow.boundingBox();
+  expect(rowBox && viewport.height - rowBox.y - rowBox.height).toBeCloseTo(16, -1);
+});

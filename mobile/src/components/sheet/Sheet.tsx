@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { createStyles, durations, radius, sizes, spacing } from '@/theme';
 
+import { SheetHost } from './SheetHost';
 import { SheetLayoutContext } from './SheetLayoutContext';
 import {
   HANDLE_HEIGHT,
@@ -75,43 +76,45 @@ export function Sheet({ children, footer, details, onHeightChange, testID }: She
 
   return (
     <SheetPartsContext value={{ footer: footerView, isExpandable, isExpanded }}>
-      <BottomSheet
-        ref={sheetRef}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enableOverDrag={false}
-        animateOnMount={false}
-        animationConfigs={animationConfigs}
-        topInset={insets.top}
-        keyboardBlurBehavior="restore"
-        // By default the sheet is a single adjustable element, which hides its controls.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        footerComponent={SheetFooter}
-        onChange={setSnapIndex}
-      >
-        <BottomSheetScrollView
-          testID={testID}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: footerHeight }}
+      <SheetHost>
+        <BottomSheet
+          ref={sheetRef}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          animateOnMount={false}
+          animationConfigs={animationConfigs}
+          topInset={insets.top}
+          keyboardBlurBehavior="restore"
+          // By default the sheet is a single adjustable element, which hides its controls.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={SheetFooter}
+          onChange={setSnapIndex}
         >
-          <View style={[styles.column, styles.content]} onLayout={measureContent}>
-            {children}
-          </View>
-          {details ? (
-            <View
-              style={[styles.column, styles.details]}
-              onLayout={measureDetails}
-              onFocus={() => sheetRef.current?.expand()}
-            >
-              {details}
+          <BottomSheetScrollView
+            testID={testID}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: footerHeight }}
+          >
+            <View style={[styles.column, styles.content]} onLayout={measureContent}>
+              {children}
             </View>
-          ) : null}
-        </BottomSheetScrollView>
-      </BottomSheet>
+            {details ? (
+              <View
+                style={[styles.column, styles.details]}
+                onLayout={measureDetails}
+                onFocus={() => sheetRef.current?.expand()}
+              >
+                {details}
+              </View>
+            ) : null}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetHost>
     </SheetPartsContext>
   );
 }

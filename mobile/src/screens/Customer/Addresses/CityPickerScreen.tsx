@@ -14,20 +14,12 @@ import { useDevicePositionStore } from '@/stores/devicePosition';
 import { getOwnAddressField, useOrderDraftStore } from '@/stores/orderDraft';
 import { spacing } from '@/theme';
 import { formatDistance } from '@/utils/format';
+import { matchesSearch } from '@/utils/searchText';
 
 import { ResultsScrollView } from './ResultsScrollView';
 import { useCurrentCity } from './useCurrentCity';
 
 const MAX_QUERY_LENGTH = 60;
-
-/** Keeps only unaccented lowercase letters, so that "st etienne" matches "Saint-Étienne". */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/\bst\b(?=\W)/, 'saint')
-    .replace(/[^a-z0-9]/g, '');
-}
 
 export function CityPickerScreen({ navigation }: CustomerScreenProps<'CityPicker'>) {
   const { t } = useTranslation('home');
@@ -39,7 +31,7 @@ export function CityPickerScreen({ navigation }: CustomerScreenProps<'CityPicker
   const getDistanceM = (city: ServedCity) =>
     devicePosition ? calculateDistanceM(devicePosition, city.center) : 0;
   const matchingCities = cities
-    .filter((city) => normalizeName(city.name).includes(normalizeName(query)))
+    .filter((city) => matchesSearch(city.name, query))
     .sort(
       (first, second) =>
         getDistanceM(first) - getDistanceM(second) || first.name.localeCompare(second.name, 'fr'),

@@ -48,7 +48,10 @@ export function useAddressSelection(continuesToOrder = false) {
   return function selectAddress(field: AddressField, address: Address, skipsForm = false) {
     setAddress(field, address);
     navigation.dispatch((state) => {
-      const previousRoutes = state.routes.filter(({ name }) => !ADDRESS_ROUTE_NAMES.includes(name));
+      // A route that keeps its key keeps its mounted screen.
+      const previousRoutes = state.routes
+        .filter(({ name }) => !ADDRESS_ROUTE_NAMES.includes(name))
+        .map(({ key, name, params }) => ({ key, name, params }));
       const routes = [
         ...(previousRoutes.length > 0 ? previousRoutes : [{ name: 'Home' }]),
         ...(continuesToOrder ? [getNextOrderRoute({ skipsForm })] : []),
