@@ -15,6 +15,7 @@ from cabriole.core.schemas import ApiModel
 from cabriole.drivers.models import Driver
 from cabriole.orders.models import Order
 from cabriole.orders.rules import ABSENCE_DELAY, CONTACT_RETENTION
+from cabriole.payments.models import Bill
 from cabriole.quotes.models import StoredQuote
 
 MARGIN = timedelta(seconds=1)
@@ -74,6 +75,17 @@ async def backdate_quote(context: AppContext, quote_id: UUID) -> None:
         .values(expires_at=get_current_time() - MARGIN)
     )
     await update_row(context, statement, f"No quote has the id {quote_id}")
+
+
+@router.post("/bills/{order_id}/backdate", status_code=204)
+async def backdate_bill_retry(context: AppContext, order_id: UUID) -> None:
+    due_at = get_current_time() - MARGIN
+    statement = (
+        update(Bill)
+        .where(Bill.order_id == order_id, Bill.retry_at.is_not(None))
+        .values(retry_at=due_at, due_at=due_at)
+    )
+    await update_row(context, statement, f"The bill of order {order_id} awaits no retry")
 
 
 @router.post("/drivers/{driver_id}/backdate", status_code=204)
