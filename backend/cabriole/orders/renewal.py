@@ -25,6 +25,8 @@ logger = structlog.get_logger()
 # Long enough for the search, the approach and the longest tour.
 REQUIRED_VALIDITY = timedelta(hours=6)
 GATEWAY_LEASE = timedelta(seconds=90)
+# Short, because the order's ten-minute deadline runs meanwhile.
+RETRY_DELAY = timedelta(seconds=10)
 BATCH_SIZE = 20
 
 
@@ -76,20 +78,10 @@ async def record_decline(
 
 
 async def renew_authorization(context: Context, order_id: UUID, total_cents: int) -> None:
-    now = get_current_time()
+    valid_until = get_current_time() + REQUIRED_VALIDITY
     async with context.begin_transaction() as session:
-        is_valid = total_cents == 0 or await is_authorization_valid(
-            session, order_id, total_cents, now + REQUIRED_VALIDITY
-        )
-    try:
-        payment_id = None if is_valid else await authorize_bill(context, order_id, total_cents)
-    except (CardDeclinedError, CardRequiredError):
-        await record_decline(context, order_id, total_cents, now)
-        return
-    except PaymentUnavailableError:
-        # The lease runs out and the next run tries again.
-        logger.warning("renewal_postponed", order_id=str(order_id))
-        return
+        is_valid = await is_authorization_valid(session, order_id, total_cents, valid_until)
+    payment_id = None if is_valid else await authorize_bill(context, order_id, total_cents)
 
     async with context.begin_transaction() as session:
         if order := await lock_unchanged_order(session, order_id, total_cents):
@@ -100,6 +92,22 @@ async def renew_authorization(context: Context, order_id: UUID, total_cents: int
                 add_timeline_event(session, order, TimelineEventKind.AUTHORIZATION_RENEWED)
 
 
+async def attempt_renewal(context: Context, order_id: UUID, total_cents: int) -> None:
+    attempted_at = get_current_time()
+    try:
+        await renew_authorization(context, order_id, total_cents)
+    except (CardDeclinedError, CardRequiredError):
+        await record_decline(context, order_id, total_cents, attempted_at)
+    except PaymentUnavailableError:
+        logger.warning("renewal_postponed", order_id=str(order_id))
+        retry_at = get_current_time() + RETRY_DELAY
+        await context.database.execute(
+            update(Order).where(Order.id == order_id).values(locked_until=retry_at)
+        )
+
+
 async def renew_authorizations(context: Context) -> None:
     claims = await claim_due_orders(context, get_current_time())
-    await asyncio.gather(*(renew_authorization(context, *claim) for claim in claims))
+    async with asyncio.TaskGroup() as group:
+        for order_id, total_cents in claims:
+            group.create_task(attempt_renewal(context, order_id, total_cents))

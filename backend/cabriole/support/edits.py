@@ -149,8 +149,9 @@ async def edit_order(context: Context, operator_id: UUID, order_id: UUID, edit: 
             check_version(order.version, edit.version)
             if is_raised:
                 await adopt_authorization(session, order_id, payment_id)
-            if is_raised and order.authorization_status is AuthorizationStatus.DECLINED:
-                order.authorization_status = AuthorizationStatus.VALID
+            if order.authorization_status is AuthorizationStatus.DECLINED:
+                # The card may accept the new total, so the renewal job checks again.
+                order.authorization_status = AuthorizationStatus.UNVERIFIED
             await apply_revision(session, order, revision, operator_id)
     except ApiError:
         if payment_id is not None:

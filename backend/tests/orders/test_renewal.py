@@ -2,7 +2,7 @@ import pytest
 
 from cabriole.orders.renewal import renew_authorizations
 from dev.gateway.fake import Fault
-from tests.scenarios import format_time_from_now, start_duty
+from tests.scenarios import NEARER_DROPOFF, format_time_from_now, start_duty
 
 
 @pytest.fixture
@@ -74,3 +74,28 @@ async def test_new_card_resumes_the_order(declined_scenario, context, gateway, r
     await run_jobs(renew_authorizations)
 
     assert not (await declined_scenario.get_order())["needsCardUpdate"]
+
+
+async def test_lower_total_is_tried_on_the_card_again(declined_scenario, run_jobs, run_timers):
+    scheduled_at = declined_scenario.order["scheduledAt"]
+    await declined_scenario.edit_order(dropoff=NEARER_DROPOFF, scheduledAt=scheduled_at)
+
+    await run_jobs(renew_authorizations)
+    await run_timers()
+
+    assert (await declined_scenario.get_shift())["offer"]["orderId"] == declined_scenario.id
+
+
+async def test_renewal_resumes_ten_seconds_after_a_gateway_outage(
+    create_due_scenario, gateway, run_jobs, run_timers, advance_clock
+):
+    scenario = await create_due_scenario(lead_hours=167)
+    gateway.is_available = False
+    await run_jobs(renew_authorizations)
+    gateway.is_available = True
+    advance_clock(seconds=11)
+
+    await run_jobs(renew_authorizations)
+    await run_timers()
+
+    assert (await scenario.get_shift())["offer"]["orderId"] == scenario.id
