@@ -12,6 +12,7 @@ export const ordering: typeof french = {
     pickupPlaceholder: 'Pickup address',
     dropoffPlaceholder: 'Drop-off address',
     offline: 'You can order as soon as you are back online. What you typed is kept.',
+    fieldError: '{{label}}: {{message}}',
     submit: 'See the price',
   },
   schedule: {
@@ -54,6 +55,7 @@ export const ordering: typeof french = {
     total: 'Total',
   },
   quote: {
+    childTitle: 'For {{childName}}',
     total: 'Total, {{amount}}',
     discountedTotal: 'Total, {{amount}} instead of {{subtotal}}',
     guarantee: 'Price held for {{countdown}}',

@@ -51,7 +51,7 @@ export const tracking: typeof french = {
     atPickup: 'Give it at pickup',
     atDropoff: 'Give it on delivery',
     handover: 'Hand-over code',
-    heldBy: '{{name}} gives it on arrival',
+    heldBy: 'For {{name}}',
     giveToDriver: 'Give it to the driver',
   },
   handover: {
@@ -101,7 +101,7 @@ export const tracking: typeof french = {
   link: {
     driver_en_route: '{{driverName}} is heading to the pickup',
     arrived: '{{driverName}} is at the pickup',
-    dropoffTime: 'Expected at the drop-off at about {{time}}',
+    dropoffTime: 'Drop-off at about {{time}}',
     ended: 'This link is no longer active',
     endedMessage: 'The trip has ended or sharing was stopped. Contact the person who sent it.',
   },

@@ -10,6 +10,7 @@ export const ordering = {
     pickupPlaceholder: 'Adresse de départ',
     dropoffPlaceholder: 'Adresse d’arrivée',
     offline: 'Vous pourrez commander dès le retour du réseau. Votre saisie est conservée.',
+    fieldError: '{{label}} : {{message}}',
     submit: 'Voir le prix',
   },
   schedule: {
@@ -52,6 +53,7 @@ export const ordering = {
     total: 'Total',
   },
   quote: {
+    childTitle: 'Pour {{childName}}',
     total: 'Total, {{amount}}',
     discountedTotal: 'Total, {{amount}} au lieu de {{subtotal}}',
     guarantee: 'Prix garanti {{countdown}}',

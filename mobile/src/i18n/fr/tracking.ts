@@ -34,7 +34,7 @@ export const tracking = {
     notCharged: 'Rien ne vous a été débité.',
     cancellationFee: 'Frais d’annulation : {{amount}}',
   },
-  searchStart: 'Vous pourrez suivre votre cyclo ici 30 minutes avant le départ.',
+  searchStart: 'Vous pourrez suivre votre cyclo ici 30 minutes avant le départ.',
   searchDeadline: 'Sans conducteur à {{time}}, la commande prend fin et rien n’est débité.',
   cancelReason: 'Motif',
   position: {
@@ -49,7 +49,7 @@ export const tracking = {
     atPickup: 'À donner au départ',
     atDropoff: 'À donner à la livraison',
     handover: 'Code de remise',
-    heldBy: '{{name}} le donne à l’arrivée',
+    heldBy: 'Pour {{name}}',
     giveToDriver: 'À donner au conducteur',
   },
   handover: {
@@ -100,7 +100,7 @@ export const tracking = {
   link: {
     driver_en_route: '{{driverName}} rejoint le départ',
     arrived: '{{driverName}} est au départ',
-    dropoffTime: 'Arrivée à destination vers {{time}}',
+    dropoffTime: 'À destination vers {{time}}',
     ended: 'Ce lien n’est plus actif',
     endedMessage:
       'Le trajet est terminé ou le partage a été arrêté. Contactez la personne qui vous l’a envoyé.',

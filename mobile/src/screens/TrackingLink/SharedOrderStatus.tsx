@@ -8,7 +8,6 @@ import { getStageSubtitle, getStageTitle, type OrderStage } from '@/components/o
 import { ArrivalEstimate, PositionAge, useIsDelayed } from '@/components/order/positionParts';
 import { SheetHeading } from '@/components/order/SheetHeading';
 import { RouteCard } from '@/components/RouteCard';
-import { Text } from '@/components/Text';
 import { formatTime } from '@/utils/dates';
 
 /** The person waiting is at the drop-off, so the estimate includes the trip that is still to come. */
@@ -23,6 +22,13 @@ export function SharedOrderStatus({ order, stage }: { order: SharedOrder; stage:
   const { driver, position, handoverCode } = order;
   const dropoffTime = useIsDelayed(position) ? null : getDropoffTime(order);
   const isApproach = stage === 'driver_en_route' || stage === 'arrived';
+
+  function getSubtitle(): string | undefined {
+    if (dropoffTime !== null) return t('link.dropoffTime', { time: formatTime(dropoffTime) });
+    // The customer's subtitle names the pickup as the meeting point, which it is not for this reader.
+    return isApproach || stage === 'assigned' ? undefined : getStageSubtitle(order, stage);
+  }
+
   return (
     <>
       <SheetHeading
@@ -31,16 +37,11 @@ export function SharedOrderStatus({ order, stage }: { order: SharedOrder; stage:
             ? t(`link.${stage}`, { driverName: driver?.firstName })
             : getStageTitle(order, stage)
         }
-        subtitle={getStageSubtitle(order, stage)}
+        subtitle={getSubtitle()}
         trailing={position && <ArrivalEstimate position={position} />}
       />
       <OrderProgress stage={stage} />
       {position && <PositionAge position={position} />}
-      {dropoffTime !== null && (
-        <Text variant="label" weight="medium">
-          {t('link.dropoffTime', { time: formatTime(dropoffTime) })}
-        </Text>
-      )}
       {handoverCode !== null && (
         <CodeCard
           testID="handover-code"

@@ -77,5 +77,5 @@ export function OptionalFields({ control, disabled, onSubmit }: OptionalFieldsPr
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, flexShrink: 1 },
+  chip: { flexGrow: 1, minWidth: '45%' },
 });

@@ -55,6 +55,12 @@ test('clears the drop-off error once the search has set an address', async () =>
   await waitFor(() => expect(screen.queryByText(REQUIRED_ERROR)).toBeNull());
 });
 
+test('names a missing address, which may be scrolled out of view', async () => {
+  renderForm({ dropoff: null });
+  pressButton('See the price');
+  expect(await screen.findByText(`Drop-off: ${REQUIRED_ERROR}`)).toBeOnTheScreen();
+});
+
 test('disables the button for a drop-off outside the service area', () => {
   renderForm({ dropoff: { address: 'Eurexpo', lat: 45.7315, lon: 4.949 } });
   expect(screen.getByText('Outside service area')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -8,16 +9,24 @@ import { ScheduleField } from '@/components/order/ScheduleField';
 import { TripFields } from '@/components/order/TripFields';
 import { RouteCard } from '@/components/RouteCard';
 import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
 import { getServiceAreaError, useCities } from '@/location/cities';
 import type { CustomerScreenProps } from '@/navigation/types';
 import { useIsOffline } from '@/stores/connectivity';
-import { type AddressField, useOrderDraftStore } from '@/stores/orderDraft';
+import { type AddressField, type OrderDraft, useOrderDraftStore } from '@/stores/orderDraft';
 
 import { OptionalFields } from './OptionalFields';
 import { useDraftForm } from './useDraftForm';
 
+/** These fields take no focus, so the form does not scroll to their errors. */
+const unfocusableFields = [
+  ['pickup', 'common:route.pickup'],
+  ['dropoff', 'common:route.dropoff'],
+  ['scheduledAt', 'schedule.label'],
+] as const;
+
 export function OrderFormScreen({ navigation }: CustomerScreenProps<'OrderForm'>) {
-  const { t } = useTranslation('ordering');
+  const { t } = useTranslation(['ordering', 'common']);
   const isOffline = useIsOffline();
   const form = useDraftForm();
   const { control, formState } = form;
@@ -38,8 +47,16 @@ export function OrderFormScreen({ navigation }: CustomerScreenProps<'OrderForm'>
     navigation.navigate('Quote');
   }
 
+  function reportUnfocusableError(errors: FieldErrors<OrderDraft>) {
+    const field = unfocusableFields.find(([name]) => errors[name]);
+    if (!field) return;
+    const [name, labelKey] = field;
+    const message = translateFieldError(errors[name]?.message);
+    showToast(t('form.fieldError', { label: t(labelKey), message }), 'error');
+  }
+
   function submitForm() {
-    if (!isBlocked) void form.handleSubmit(openQuote)();
+    if (!isBlocked) void form.handleSubmit(openQuote, reportUnfocusableError)();
   }
 
   return (

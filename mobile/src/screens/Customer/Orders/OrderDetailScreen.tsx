@@ -25,14 +25,20 @@ import { PaymentSummary } from './PaymentSummary';
 import { ReceiptList } from './ReceiptList';
 
 function OrderOverview({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
   return (
     <>
       <View style={styles.overview}>
         <OrderTypeTile type={order.type} isAccented />
-        <Text weight="medium" style={styles.date}>
-          {formatRelativeDateTime(order.serviceAt)}
-        </Text>
-        <OrderStatusBadge order={order} />
+        <View style={styles.texts}>
+          <Text weight="semibold">{t(`orderType.${order.type}`)}</Text>
+          <View style={styles.status}>
+            <Text variant="label" color="textSecondary">
+              {formatRelativeDateTime(order.serviceAt)}
+            </Text>
+            <OrderStatusBadge order={order} />
+          </View>
+        </View>
       </View>
       <RouteCard pickup={order.pickup.address} dropoff={order.dropoff?.address} />
     </>
@@ -75,7 +81,7 @@ export function OrderDetailScreen({ navigation, route }: CustomerScreenProps<'Or
   return (
     <Screen
       testID="order-detail"
-      title={summary ? t(`common:orderType.${summary.type}`) : t('detail.title')}
+      title={t('detail.title')}
       headerRight={
         <IconButton icon="headset" label={t('common:actions.callSupport')} {...supportCall} />
       }
@@ -89,5 +95,12 @@ export function OrderDetailScreen({ navigation, route }: CustomerScreenProps<'Or
 
 const styles = StyleSheet.create({
   overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  date: { flex: 1 },
+  texts: { flex: 1 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

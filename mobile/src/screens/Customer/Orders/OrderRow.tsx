@@ -13,7 +13,7 @@ import { OrderStatusBadge } from './OrderStatusBadge';
 import { OrderTypeTile } from './OrderTypeTile';
 
 /** Returns what the order costs its customer; an order that was not carried out costs its fee. */
-export function getCostCents({ state, chargedCents, totalCents }: OrderSummary): number {
+function getCostCents({ state, chargedCents, totalCents }: OrderSummary): number {
   return chargedCents ?? (state === 'cancelled' || state === 'no_driver' ? 0 : totalCents);
 }
 

@@ -65,6 +65,10 @@ async function loadSecondPage() {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
+// FlashList completes its layout in timers, whose state updates are outside `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('lists the upcoming orders, then the past ones by Paris month', async () => {
   mockOrders({
     upcoming: [buildOrder({ scheduledAt: getInstant(86_400), dispatchAt: getInstant(84_600) })],

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { CustomerOrder } from '@/api/generated';
 import { Notice } from '@/components/Notice';
 import { useCustomerNavigation } from '@/navigation/types';
-import { formatTime } from '@/utils/dates';
+
+import { describeHandover } from './describeHandover';
 
 /** How an order ended: its hand-over, its cancellation reason, a failed charge. */
 export function OutcomeNotices({ order }: { order: CustomerOrder }) {
@@ -13,12 +14,7 @@ export function OutcomeNotices({ order }: { order: CustomerOrder }) {
   return (
     <>
       {handover && (
-        <Notice
-          tone="accent"
-          icon="shield-check-outline"
-          title={t('handover.title', { time: formatTime(handover.at) })}
-          message={t(`handover.${handover.method}`, { name: handover.receiverName })}
-        />
+        <Notice tone="accent" icon="shield-check-outline" {...describeHandover(handover)} />
       )}
       {cancelReason !== null && (
         <Notice icon="close-circle-outline" title={t('cancelReason')} message={cancelReason} />

@@ -5,7 +5,7 @@ import { refetchActiveQueries } from '@/api/queryClient';
 import { useOrderDraftStore } from '@/stores/orderDraft';
 import { setOffline } from '@/testing/connectivity';
 import { fillFields, pressButton } from '@/testing/forms';
-import { buildOrder, buildQuote, getInstant, setDraft } from '@/testing/orders';
+import { buildOrder, buildQuote, setDraft } from '@/testing/orders';
 import { renderScreen } from '@/testing/renderScreen';
 import { apiUrl, mockError, mockNetworkError, mockRequest, server } from '@/testing/server';
 import { buildUser } from '@/testing/users';
@@ -152,7 +152,7 @@ test.each(['quote_expired', 'discount_exhausted'])('re-quotes after a %s refusal
 });
 
 test('repeats an unanswered confirmation with the same quote, even after its expiry', async () => {
-  await openQuote(buildQuote({ expiresAt: getInstant(600) }));
+  await openQuote();
   mockNetworkError('post', '/orders');
   pressButton(CONFIRM_LABEL);
   await screen.findByText(/you will only pay once/);

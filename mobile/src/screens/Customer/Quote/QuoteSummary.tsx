@@ -58,7 +58,11 @@ export function QuoteSummary({ request, quote, isUpdating, isLocked, onEdit }: Q
   return (
     <>
       <SheetHeading
-        title={t(`common:orderTypeShort.${request.type}`)}
+        title={
+          request.childName
+            ? t('quote.childTitle', { childName: request.childName })
+            : t(`common:orderType.${request.type}`)
+        }
         subtitle={describeTrip({ ...request, ...quote })}
         trailing={<QuoteTotal quote={quote} />}
       />

@@ -3,6 +3,8 @@ import { getOrderStage, getStageTitle, type OrderStage } from '@/components/orde
 import { i18n } from '@/i18n';
 import { getServerTime } from '@/utils/serverClock';
 
+import { describeHandover } from '../Orders/describeHandover';
+
 export interface OrderChange {
   kind: 'stage' | 'edit' | 'refund';
   message: string;
@@ -45,6 +47,8 @@ export function describeOrderChange(
   if (!hasStageChanged(previous, order)) return null;
   const stage = getCurrentStage(order);
   const status = getStageTitle(order, stage);
-  const message = i18n.t('tracking:update.status', { reference, status });
+  const headline = i18n.t('tracking:update.status', { reference, status });
+  const handover = stage === 'completed' && order.handover && describeHandover(order.handover);
+  const message = handover ? `${headline}\n${handover.title}. ${handover.message}` : headline;
   return { kind: 'stage', message, isFailure: FAILURE_STAGES.includes(stage) };
 }

@@ -36,6 +36,15 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+test('tells when and how a hand-over happened', () => {
+  const handover = { method: 'code', at: '2027-01-11T07:24:00Z', receiverName: null } as const;
+  const change = describeOrderChange(
+    buildChildOrder(),
+    buildChildOrder({ state: 'completed', handover }),
+  );
+  expect(change?.message).toContain('Handed over at 08:24. The driver checked the hand-over code.');
+});
+
 test('describes no change when a completed order is charged', () => {
   const order = buildOrder({ state: 'completed' });
   expect(describeOrderChange(order, { ...order, chargedCents: 1110 })).toBeNull();
