@@ -128,7 +128,7 @@ export const admin: typeof french = {
     next: 'New zone',
     area: '{{area}} km²',
     centerOutside: 'The new zone does not contain the centre of {{city}}.',
-    previewNotice: 'It applies to new orders at once.',
+    previewNotice: 'Once you replace it, this zone applies to new orders.',
     replace: 'Replace the zone',
     replaced: 'The zone of {{city}} is replaced',
   },
@@ -174,7 +174,7 @@ export const admin: typeof french = {
     byCity: 'By city',
     byDay: 'By day',
     day: 'Day',
-    chartSummary: '{{metric}} by day. Highest: {{value}}, {{day}}.',
+    chartSummary: '{{metric}} by day. Highest: {{value}} ({{day}})',
     metrics: {
       orders: 'Orders',
       revenue: 'Revenue',

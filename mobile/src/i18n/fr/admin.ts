@@ -131,7 +131,7 @@ export const admin = {
     next: 'Nouvelle zone',
     area: '{{area}} km²',
     centerOutside: 'La nouvelle zone ne contient pas le centre de {{city}}.',
-    previewNotice: 'Elle s’applique dès maintenant aux nouvelles commandes.',
+    previewNotice: 'Dès le remplacement, cette zone s’applique aux nouvelles commandes.',
     replace: 'Remplacer la zone',
     replaced: 'La zone de {{city}} est remplacée',
   },
@@ -177,7 +177,7 @@ export const admin = {
     byCity: 'Par ville',
     byDay: 'Par jour',
     day: 'Jour',
-    chartSummary: '{{metric}} par jour. Maximum : {{value}}, {{day}}.',
+    chartSummary: '{{metric}} par jour. Maximum : {{value}} ({{day}})',
     metrics: {
       orders: 'Commandes',
       revenue: 'Chiffre d’affaires',

@@ -52,7 +52,7 @@ test.each([
 
 test('shows the values of the day under the pointer', async () => {
   await renderActivity();
-  const chart = screen.getByRole('img', { name: 'Orders by day. Highest: 40, Fri 26 Mar.' });
+  const chart = screen.getByRole('img', { name: 'Orders by day. Highest: 40 (Fri 26 Mar)' });
 
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 460 } } });
   fireEvent(chart, 'pointerMove', { nativeEvent: { offsetX: 100 } });

@@ -12,7 +12,8 @@ import type { Metric } from './metrics';
 const HEIGHT = 168;
 const PLOT_TOP = spacing.sm;
 const PLOT_BOTTOM = HEIGHT - spacing.xxl;
-const PLOT_LEFT = 60;
+/** Upper estimate, at the caption's font size. */
+const CHARACTER_WIDTH = 8;
 const DATE_LABEL_WIDTH = 72;
 const MAX_BAR_WIDTH = 36;
 
@@ -37,7 +38,10 @@ export function DailyChart({
   const color = colors[metric.color];
   const values = days.map(metric.getValue);
   const ticks = calculateTicks(Math.max(...values.map((value) => value ?? 0)), metric.minTickStep);
-  const columnWidth = (width - PLOT_LEFT) / days.length;
+  const formatTick = metric.formatTick ?? metric.formatValue;
+  const tickLength = Math.max(...ticks.map((tick) => formatTick(tick).length));
+  const plotLeft = tickLength * CHARACTER_WIDTH + spacing.sm;
+  const columnWidth = (width - plotLeft) / days.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.7);
   const labelInterval = Math.ceil(DATE_LABEL_WIDTH / columnWidth);
   const labelProps = {
@@ -46,7 +50,7 @@ export function DailyChart({
     fontSize: typography.caption.fontSize,
   };
 
-  const getX = (index: number) => PLOT_LEFT + (index + 0.5) * columnWidth;
+  const getX = (index: number) => plotLeft + (index + 0.5) * columnWidth;
   const getY = (value: number) =>
     PLOT_BOTTOM - (value / Math.max(...ticks)) * (PLOT_BOTTOM - PLOT_TOP);
   const points = values.map((value, index) =>
@@ -54,7 +58,7 @@ export function DailyChart({
   );
 
   function handlePointerMove({ nativeEvent }: PointerEvent) {
-    const index = Math.floor((nativeEvent.offsetX - PLOT_LEFT) / columnWidth);
+    const index = Math.floor((nativeEvent.offsetX - plotLeft) / columnWidth);
     onActiveIndexChange(index in days ? index : null);
   }
 
@@ -63,15 +67,9 @@ export function DailyChart({
       <>
         {ticks.map((tick) => (
           <Fragment key={tick}>
-            <Line
-              x1={PLOT_LEFT}
-              x2={width}
-              y1={getY(tick)}
-              y2={getY(tick)}
-              stroke={colors.border}
-            />
-            <SvgText {...labelProps} x={PLOT_LEFT - spacing.sm} y={getY(tick) + 4} textAnchor="end">
-              {(metric.formatTick ?? metric.formatValue)(tick)}
+            <Line x1={plotLeft} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
+            <SvgText {...labelProps} x={plotLeft - spacing.sm} y={getY(tick) + 4} textAnchor="end">
+              {formatTick(tick)}
             </SvgText>
           </Fragment>
         ))}
@@ -148,7 +146,7 @@ export function DailyChart({
       onPointerLeave={() => onActiveIndexChange(null)}
     >
       {columnWidth > 0 && (
-        <View style={styles.drawing}>
+        <View aria-hidden style={styles.drawing}>
           <Svg width={width} height={HEIGHT}>
             {renderAxes()}
             {metric.chartKind === 'bar' ? renderBars() : renderLine()}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { SearchField } from '../../components/SearchField';
 import { NoMatchState } from '../components/NoMatchState';
 
 const MAX_SEARCH_LENGTH = 60;
+const SELECTED_ROW_OFFSET = 4 * sizes.iconButton;
 
 interface CityListProps {
   cities: StaffCity[];
@@ -24,8 +25,13 @@ export function CityList({ cities, selectedCityId, onSelect }: CityListProps) {
   const { t } = useTranslation('admin');
   const styles = useStyles();
   const [search, setSearch] = useState('');
+  const scrollViewRef = useRef<ScrollView>(null);
   const matches = cities.filter(({ name }) => matchesSearch(name, search));
   const [firstMatch] = matches;
+
+  function scrollToRow(rowY: number) {
+    scrollViewRef.current?.scrollTo({ y: rowY - SELECTED_ROW_OFFSET, animated: false });
+  }
 
   return (
     <>
@@ -41,7 +47,7 @@ export function CityList({ cities, selectedCityId, onSelect }: CityListProps) {
           onSubmitEditing={() => firstMatch && onSelect(firstMatch.id)}
         />
       </View>
-      <ScrollView>
+      <ScrollView ref={scrollViewRef}>
         {!firstMatch && <NoMatchState />}
         {matches.map(({ id, name, active }) => {
           const isSelected = id === selectedCityId;
@@ -51,6 +57,7 @@ export function CityList({ cities, selectedCityId, onSelect }: CityListProps) {
               aria-current={isSelected}
               hoverStyle={styles.hoveredRow}
               style={[styles.row, isSelected && styles.selectedRow]}
+              onLayout={({ nativeEvent }) => isSelected && scrollToRow(nativeEvent.layout.y)}
               onPress={() => onSelect(id)}
             >
               <Text

@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 import { type CityTariff, type StaffCity, updateCityTariff } from '@/api/generated';
 import { zTariffRates } from '@/api/generated/zod.gen';
-import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/Toast';
 import { useSubmit } from '@/hooks/useSubmit';
 import { formatNumber } from '@/utils/locale';
@@ -13,7 +12,7 @@ import { formatEuroInput } from '@/utils/money';
 
 import { ActionDialog } from '../../components/ActionDialog';
 import { FieldRow } from '../components/FieldRow';
-import { FormNumberField } from '../components/formFields';
+import { FieldCaption, FormNumberField } from '../components/formFields';
 import { createNumberSchema } from '../numberFields';
 import { refreshCityQueries } from './cityCache';
 
@@ -105,7 +104,7 @@ export function TariffDialog({ city, tariff, onClose }: TariffDialogProps) {
         {renderAmountField('bookingFeeCents')}
         <FormNumberField {...fieldProps} name="vatBasisPoints" unit="%" label={t('tariffs.vat')} />
       </FieldRow>
-      <Notice message={t('tariffs.notice')} />
+      <FieldCaption>{t('tariffs.notice')}</FieldCaption>
     </ActionDialog>
   );
 }

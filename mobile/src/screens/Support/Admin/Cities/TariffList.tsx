@@ -32,7 +32,9 @@ function TariffRow({ tariff, onEdit }: { tariff: CityTariff; onEdit: () => void 
   };
   return (
     <View testID={`tariff-${tariff.type}`} style={styles.row}>
-      <OrderTypeIcon type={tariff.type} size={sizes.icon} color="accent" />
+      <View style={styles.icon}>
+        <OrderTypeIcon type={tariff.type} size={sizes.icon} color="accent" />
+      </View>
       <View style={styles.texts}>
         <Text weight="semibold">{type}</Text>
         <Text variant="label">{t(`tariffs.${kind}Formula`, amounts)}</Text>
@@ -73,5 +75,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  icon: { width: spacing.xxxl, alignItems: 'center' },
   texts: { flex: 1 },
 }));

@@ -10,7 +10,6 @@ import {
 } from '@/api/generated';
 import { listDiscountCodesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { FormTextField } from '@/components/FormField';
-import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Switch } from '@/components/Switch';
 import { showToast } from '@/components/Toast';
@@ -18,7 +17,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 
 import { ActionDialog } from '../../components/ActionDialog';
 import { FieldRow } from '../components/FieldRow';
-import { FormDateField, FormNumberField } from '../components/formFields';
+import { FieldCaption, FormDateField, FormNumberField } from '../components/formFields';
 import { refreshQueries } from '../queries';
 import { type DiscountFormValues, discountSchema, getDiscountFormValues } from './discountSchema';
 
@@ -102,7 +101,7 @@ export function DiscountDialog({ discount, onClose }: DiscountDialogProps) {
           <Switch label={t('discounts.onePerCustomer')} value={value} onValueChange={onChange} />
         )}
       />
-      {discount && <Notice message={t('discounts.editNotice')} />}
+      {discount && <FieldCaption>{t('discounts.editNotice')}</FieldCaption>}
     </ActionDialog>
   );
 }

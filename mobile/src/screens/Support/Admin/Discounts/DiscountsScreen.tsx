@@ -1,9 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DiscountCodeUsage } from '@/api/generated';
-import { listDiscountCodesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { type DiscountCodeUsage, listDiscountCodes } from '@/api/generated';
+import { listDiscountCodesInfiniteQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
@@ -13,6 +12,7 @@ import { type Column, DataTable, TwoLineCell } from '../../components/DataTable'
 import { LoadMoreButton } from '../../components/LoadMoreButton';
 import { PageLayout } from '../../components/PageLayout';
 import { formatBasisPoints } from '../numberFields';
+import { useCursorQuery } from '../queries';
 import { ActionsCell, StatusCell, UsageCell, ValidityCell } from './discountCells';
 import { DiscountDialog } from './DiscountDialog';
 
@@ -23,11 +23,9 @@ function formatDiscount({ percentOff, amountOffCents }: DiscountCodeUsage): stri
 export function DiscountsScreen() {
   const { t } = useTranslation('admin');
   const [dialog, setDialog] = useState<{ discount?: DiscountCodeUsage } | null>(null);
-  const query = useInfiniteQuery({
-    ...listDiscountCodesInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  const query = useCursorQuery(listDiscountCodesInfiniteQueryKey(), (cursor, signal) =>
+    listDiscountCodes({ query: { cursor }, signal }),
+  );
   const createAction = { label: t('discounts.create'), onPress: () => setDialog({}) };
 
   const columns: Column<DiscountCodeUsage>[] = [

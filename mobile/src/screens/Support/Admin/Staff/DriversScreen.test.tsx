@@ -20,7 +20,7 @@ const busyDriver = buildFleetDriver({
   id: 'karim',
   firstName: 'Karim',
   lastName: 'Benali',
-  phone: '+33639980044',
+  phone: '+33612340044',
   vehicleLabel: 'Cyclo 12',
   activeOrderId: 'order-1',
   activeOrderReference: 'K7M-4QD',
@@ -44,7 +44,7 @@ describe('fleet', () => {
 
     await screen.findAllByText('Lyon');
     expect(await screen.findByTestId('row-ines')).toHaveTextContent(
-      /Inès MoreauCyclo 7FreeLyon06 39 98 00 07\d+ s ago/,
+      /Inès MoreauCyclo 7FreeLyon06 12 34 00 07\d+ s ago/,
     );
     expect(screen.getByText('On duty: 2 of 2 · On an order: 1')).toBeOnTheScreen();
   });
@@ -68,7 +68,7 @@ describe('fleet', () => {
     });
   });
 
-  test.each(['INES', 'cyclo 7', '06.39.98.00.07', '+33 6 39 98 00 07'])(
+  test.each(['INES', 'cyclo 7', '06.12.34.00.07', '+33 6 12 34 00 07'])(
     'finds a driver by "%s"',
     async (search) => {
       renderAdminScreen(DriversScreen);

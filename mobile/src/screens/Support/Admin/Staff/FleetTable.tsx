@@ -15,12 +15,12 @@ import { matchesSearch } from '@/utils/searchText';
 import { type Column, DataTable, TwoLineCell } from '../../components/DataTable';
 import { LoadMoreButton } from '../../components/LoadMoreButton';
 import { PhoneLink } from '../../components/PhoneLink';
+import { liveQueryOptions } from '../../liveQueries';
 import { NoMatchState } from '../components/NoMatchState';
 import { MISSING_VALUE, useCityNameLookup } from '../queries';
 import { PositionAge } from './PositionAge';
 import { getFullName } from './staffQueries';
 
-const POLL_INTERVAL_MS = 5000;
 const PAGE_SIZE = 50;
 
 function matchesDriver(driver: FleetDriver, search: string): boolean {
@@ -47,7 +47,7 @@ export function FleetTable({ search, cityId, onOpenOrder }: FleetTableProps) {
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const query = useQuery({
     ...listFleetDriversOptions({ query: { cityId } }),
-    refetchInterval: POLL_INTERVAL_MS,
+    ...liveQueryOptions,
     placeholderData: keepPreviousData,
   });
 

@@ -27,7 +27,7 @@ async function openInvitation() {
     'First name': 'Lina',
     'Last name': 'Faure',
     Email: ' Lina@Example.com ',
-    Phone: '06.39.98.00.21',
+    Phone: '06.12.34.00.21',
   });
 }
 
@@ -43,7 +43,7 @@ test('shows the email, role, phone and status of an operator', async () => {
   renderAdminScreen(OperatorsScreen);
 
   expect(await screen.findByTestId('row-hugo')).toHaveTextContent(
-    /hugo@example.comOperator06 39 98 00 12Active/,
+    /hugo@example.comOperator06 12 34 00 12Active/,
   );
 });
 
@@ -89,7 +89,7 @@ test('invites an administrator and lists the new account', async () => {
       firstName: 'Lina',
       lastName: 'Faure',
       email: 'lina@example.com',
-      phone: '+33639980021',
+      phone: '+33612340021',
       language: 'fr',
     },
   ]);

@@ -6,18 +6,17 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { formatDuration } from '@/utils/format';
 import { NO_BREAK_SPACE } from '@/utils/locale';
 
-const STALE_POSITION_AGE_S = 60;
+const STALE_POSITION_AGE_S = 120;
 
 export function PositionAge({ fixedAt }: { fixedAt: string }) {
   const { t } = useTranslation('admin');
   const ageS = Math.max(0, Math.floor((useServerTime() - Date.parse(fixedAt)) / 1000));
-  if (ageS >= STALE_POSITION_AGE_S) {
-    const label = t('fleet.positionAge', { age: formatDuration(ageS) });
-    return <Badge label={label} tone="danger" icon="signal-off" />;
-  }
+  const age = ageS < 60 ? `${ageS}${NO_BREAK_SPACE}s` : formatDuration(ageS);
+  const label = t('fleet.positionAge', { age });
+  if (ageS >= STALE_POSITION_AGE_S) return <Badge label={label} tone="danger" icon="signal-off" />;
   return (
     <Text variant="label" isTabular>
-      {t('fleet.positionAge', { age: `${ageS}${NO_BREAK_SPACE}s` })}
+      {label}
     </Text>
   );
 }

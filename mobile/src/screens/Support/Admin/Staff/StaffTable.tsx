@@ -1,9 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StaffMember } from '@/api/generated';
-import { listStaffInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { listStaff, type StaffMember } from '@/api/generated';
+import { listStaffInfiniteQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
@@ -14,6 +13,7 @@ import { formatPhone } from '@/utils/phone';
 import { type Column, DataTable, TwoLineCell } from '../../components/DataTable';
 import { LoadMoreButton } from '../../components/LoadMoreButton';
 import { NoMatchState } from '../components/NoMatchState';
+import { useCursorQuery } from '../queries';
 import { StaffDialog } from './StaffDialog';
 import { getFullName, type StaffKind } from './staffQueries';
 import { StaffStatusBadge } from './StaffStatusBadge';
@@ -36,12 +36,10 @@ export function StaffTable({ kind, search: typedSearch, cityId }: StaffTableProp
   const currentUserId = useCurrentUser().id;
   const [editedMember, setEditedMember] = useState<StaffMember | null>(null);
   const search = useDebouncedValue(typedSearch.trim(), SEARCH_DEBOUNCE_MS);
-  const query = useInfiniteQuery({
-    ...listStaffInfiniteOptions({ query: { role: rolesByKind[kind], cityId, search } }),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
-  });
+  const filters = { role: rolesByKind[kind], cityId, search };
+  const query = useCursorQuery(listStaffInfiniteQueryKey({ query: filters }), (cursor, signal) =>
+    listStaff({ query: { ...filters, cursor }, signal }),
+  );
 
   const columns: Column<StaffMember>[] = [
     {

@@ -58,7 +58,7 @@ export function FormDateField<Values extends FieldValues, Output>({
   );
 }
 
-function Caption({ children }: { children: ReactNode }) {
+export function FieldCaption({ children }: { children: ReactNode }) {
   return (
     <Text variant="caption" color="textSecondary" style={styles.caption}>
       {children}
@@ -81,10 +81,10 @@ export function FormSelectField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <View style={styles.choice}>
-      <Caption>{label}</Caption>
+      <FieldCaption>{label}</FieldCaption>
       <Select label={label} options={options} value={value} onChange={onChange} />
       <FieldError message={error && translateFieldError(error.message)} />
-      {hint !== undefined && <Caption>{hint}</Caption>}
+      {hint !== undefined && <FieldCaption>{hint}</FieldCaption>}
     </View>
   );
 }
