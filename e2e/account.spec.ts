@@ -99,7 +99,7 @@ test('returns to sign-in when the session is revoked', async ({ api, openWindow 
 test('restores the order form after a 401 and a new sign-in', async ({ api, openWindow, t }) => {
   const customer = await api.createAccount('customer');
   const page = await openWindow(customer, { path: '/order' });
-  const noteInput = page.getByRole('textbox', { name: t('ordering:fields.note') });
+  const noteInput = page.getByRole('textbox', { name: t('ordering:fields.noteLabel') });
   await getButton(page, 'Note').click();
   await noteInput.fill('Ring twice');
 

@@ -10,6 +10,7 @@ import { App } from './App';
 
 jest.mock('@/api/useSocketConnection');
 jest.mock('expo-font');
+jest.mock('expo-location');
 jest.mock('expo-linking', () => ({ createURL: (path) => `cabriole://${path}` }));
 
 async function renderSignedOutApp() {
