@@ -45,7 +45,7 @@ export const support: typeof french = {
     noMatch: {
       title: 'No order found',
       message:
-        'Type the whole order number (K7M-4QD), or the whole phone number of the customer, recipient or meet contact.',
+        'Type the whole order number, or the whole phone number of the customer, recipient or meet contact.',
       action: 'Back to the list',
     },
   },
@@ -60,7 +60,7 @@ export const support: typeof french = {
     label: 'Auto dispatch',
     enabled: 'Automatic dispatch is on in {{city}}.',
     disabled: 'Orders in {{city}} must now be assigned by hand.',
-    allAutomatic: 'Auto dispatch is on in all. Pick a city to change it.',
+    allAutomatic: 'Auto dispatch is on everywhere. Set it per city.',
     manualCities: 'Auto dispatch is off in {{cities}}',
   },
   order: {

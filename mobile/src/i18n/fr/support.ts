@@ -51,7 +51,7 @@ export const support = {
     noMatch: {
       title: 'Aucune commande trouvée',
       message:
-        'Saisissez en entier le numéro de commande (K7M-4QD) ou le téléphone du client, du destinataire ou du contact à l’arrivée.',
+        'Saisissez en entier le numéro de commande, ou le téléphone du client, du destinataire ou du contact à l’arrivée.',
       action: 'Revenir à la liste',
     },
   },

@@ -1,3 +1,4 @@
+import { infiniteQueryOptions, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import {
@@ -17,10 +18,18 @@ const THROTTLE_INTERVAL_MS = 700;
 /** Polling covers lost socket events and changes that emit none, such as a driver's position. */
 export const liveQueryOptions = { refetchInterval: 5000, gcTime: 60_000 };
 
-export const cursorPageOptions = {
-  initialPageParam: {},
-  getNextPageParam: <Page extends { nextCursor: string | null }>(page: Page) => page.nextCursor,
-};
+export function getLiveListOptions<Page extends { nextCursor: string | null }>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: Page }>,
+) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    ...liveQueryOptions,
+  });
+}
 
 function invalidateLists(): void {
   const keys = [listBoardOrdersQueryKey(), countBoardOrdersQueryKey(), listUnpaidBillsQueryKey()];

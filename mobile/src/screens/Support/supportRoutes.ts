@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 
+import { driversPage } from './Admin/adminRoutes';
 import { BoardScreen } from './Board/BoardScreen';
 import { PaymentsScreen } from './Payments/PaymentsScreen';
 import type { ConsolePage } from './shell/consolePage';
@@ -12,6 +13,7 @@ export const supportPages: ConsolePage[] = [
     getLabel: () => i18n.t('support:navigation.orders'),
     component: BoardScreen,
   },
+  driversPage,
   {
     name: 'Payments',
     path: 'support/payments',

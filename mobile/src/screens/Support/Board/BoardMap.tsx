@@ -12,6 +12,7 @@ import {
   PickupMarker,
   RouteLine,
   VehicleMarker,
+  ZonePolygon,
 } from '@/components/map';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import type { Coordinates } from '@/location/coordinates';
@@ -48,7 +49,7 @@ function DriverMarker({ driver, isSelected, onOpenOrder }: DriverMarkerProps) {
   return (
     <VehicleMarker
       position={position}
-      label={[firstName, activeOrderReference].filter(Boolean).join(' · ')}
+      label={firstName}
       accessibilityLabel={[
         firstName,
         vehicleLabel,
@@ -76,10 +77,18 @@ interface BoardMapProps {
   cityId: string | undefined;
   orders: BoardOrder[];
   selectedOrder: SupportOrder | undefined;
+  onSelectCity: (cityId: string) => void;
   onOpenOrder: (orderId: string) => void;
 }
 
-export function BoardMap({ cities, cityId, orders, selectedOrder, onOpenOrder }: BoardMapProps) {
+export function BoardMap({
+  cities,
+  cityId,
+  orders,
+  selectedOrder,
+  onSelectCity,
+  onOpenOrder,
+}: BoardMapProps) {
   const { t } = useTranslation('support');
   const { data: drivers = [] } = useQuery({
     ...listFleetDriversOptions({
@@ -90,18 +99,44 @@ export function BoardMap({ cities, cityId, orders, selectedOrder, onOpenOrder }:
 
   // Framing zones instead of markers keeps the camera still while the drivers move.
   const busyCities = cities.filter(({ id }) => orders.some((order) => order.cityId === id));
+  const framedCities = busyCities.length > 0 ? busyCities : cities;
   const points = selectedOrder
     ? getOrderPoints(selectedOrder, drivers)
-    : (busyCities.length > 0 ? busyCities : cities).flatMap(({ zone }) => getZonePoints(zone));
+    : framedCities.flatMap(({ zone }) => getZonePoints(zone));
   if (points.length === 0) return null;
 
+  const mapProps = {
+    accessibilityLabel: t('board.map'),
+    camera: { points },
+    cameraKey: selectedOrder?.id ?? framedCities.map(({ id }) => id).join(),
+    padding: MAP_PADDING,
+  };
+
+  // At the scale of several cities, the markers of one city would cover each other.
+  if (!selectedOrder && framedCities.length > 1) {
+    return (
+      <MapView {...mapProps}>
+        {framedCities.map((city) => {
+          const cityOrders = orders.filter((order) => order.cityId === city.id);
+          return (
+            <OrderMarker
+              key={city.id}
+              testID="city-marker"
+              position={city.center}
+              label={[city.name, cityOrders.length].filter(Boolean).join(' · ')}
+              accessibilityLabel={city.name}
+              tone={cityOrders.some((order) => order.attentionReason) ? 'warning' : 'accent'}
+              onPress={() => onSelectCity(city.id)}
+            />
+          );
+        })}
+      </MapView>
+    );
+  }
+
   return (
-    <MapView
-      accessibilityLabel={t('board.map')}
-      camera={{ points }}
-      cameraKey={selectedOrder?.id ?? cityId ?? 'all'}
-      padding={MAP_PADDING}
-    >
+    <MapView {...mapProps}>
+      {!selectedOrder && framedCities[0] && <ZonePolygon zone={framedCities[0].zone} />}
       {orders
         .filter(({ id, state }) => id !== selectedOrder?.id && !ENDED_STATES.includes(state))
         .map((order) => (

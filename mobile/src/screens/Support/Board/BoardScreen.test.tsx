@@ -55,11 +55,11 @@ it('falls back to the attention queue for an unknown queue in the URL', async ()
 });
 
 it('opens the first match on Enter', async () => {
-  mockBoardOrders((query) => (query.get('search') === '06.39.98.55.21' ? [buildBoardOrder()] : []));
+  mockBoardOrders((query) => (query.get('search') === '04.65.71.55.21' ? [buildBoardOrder()] : []));
   mockGet(ORDER_PATH, buildSupportOrder());
   const { navigation } = renderBoard();
 
-  fillFields({ [SEARCH_LABEL]: ' 06.39.98.55.21 ' });
+  fillFields({ [SEARCH_LABEL]: ' 04.65.71.55.21 ' });
   fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
 
   expect(await screen.findByRole('heading', { name: 'K7M-4QD' })).toBeOnTheScreen();
@@ -112,6 +112,15 @@ it('shows the drivers on duty on the map', async () => {
   renderBoard();
 
   expect(await screen.findByLabelText('Inès, Cyclo 7, available')).toBeOnTheScreen();
+});
+
+it('filters by the city that is pressed on the national map', async () => {
+  mockGet('/support/cities', [lyon, { ...lyon, id: 'city-2', name: 'Nice' }]);
+  const { navigation } = renderBoard();
+
+  fireEvent.press(await screen.findByLabelText('Nice'));
+
+  expect(navigation.getCurrentRoute()?.params).toEqual({ cityId: 'city-2' });
 });
 
 it('refetches the queue once for a burst of socket events', async () => {

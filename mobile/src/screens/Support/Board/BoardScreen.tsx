@@ -65,6 +65,10 @@ export function BoardScreen({ navigation, route }: SupportScreenProps<'Board'>) 
     focusRow(orderId);
   }
 
+  function selectCity(id: string | undefined) {
+    navigation.setParams({ cityId: id });
+  }
+
   function selectQueue(newQueue: BoardQueue) {
     setSearchText('');
     navigation.setParams({ queue: newQueue });
@@ -84,7 +88,7 @@ export function BoardScreen({ navigation, route }: SupportScreenProps<'Board'>) 
           <QueueTabs queue={search ? null : queue} cityId={cityId} onChange={selectQueue} />
           <View style={styles.row}>
             <View style={styles.flexible}>
-              <CityFilter cityId={cityId} onChange={(id) => navigation.setParams({ cityId: id })} />
+              <CityFilter cityId={cityId} onChange={selectCity} />
             </View>
             {city && <DispatchSwitch key={city.id} city={city} />}
             {!city && cities.length > 0 && <DispatchSummary cities={cities} />}
@@ -121,6 +125,7 @@ export function BoardScreen({ navigation, route }: SupportScreenProps<'Board'>) 
             cityId={cityId}
             orders={board.orders}
             selectedOrder={orderQuery.data}
+            onSelectCity={selectCity}
             onOpenOrder={openOrder}
           />
         </View>

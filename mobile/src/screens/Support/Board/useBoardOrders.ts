@@ -1,21 +1,24 @@
-import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { BoardOrder, BoardQueue, ListBoardOrdersData } from '@/api/generated';
 import {
-  listBoardOrdersInfiniteOptions,
+  type BoardOrder,
+  type BoardQueue,
+  listBoardOrders,
+  type ListBoardOrdersData,
+} from '@/api/generated';
+import {
+  listBoardOrdersInfiniteQueryKey,
   listBoardOrdersOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 
-import { cursorPageOptions, liveQueryOptions } from '../liveQueries';
+import { getLiveListOptions, liveQueryOptions } from '../liveQueries';
 
 const MAX_PINNED_ORDER_COUNT = 10;
 
 export function getBoardOrdersOptions(query: ListBoardOrdersData['query']) {
-  return infiniteQueryOptions({
-    ...listBoardOrdersInfiniteOptions({ query }),
-    ...cursorPageOptions,
-    ...liveQueryOptions,
-  });
+  return getLiveListOptions(listBoardOrdersInfiniteQueryKey({ query }), (cursor, signal) =>
+    listBoardOrders({ query: { ...query, cursor }, signal }),
+  );
 }
 
 /** Returns the failed child hand-overs of every city, which the server sorts first. */

@@ -7,6 +7,7 @@ import { OrderStateBadge } from '@/components/OrderStateBadge';
 import { Text } from '@/components/Text';
 import { createStyles, spacing } from '@/theme';
 
+import { AttentionBadge } from '../components/AttentionBadge';
 import { PhoneLink } from '../components/PhoneLink';
 import { useShortcut } from '../useShortcut';
 import { CodesSection } from './CodesSection';
@@ -34,7 +35,11 @@ export function OrderDetail({ onClose, ...props }: OrderSectionProps & { onClose
           <Text role="heading" variant="title" style={styles.flexible}>
             {order.orderReference}
           </Text>
-          <OrderStateBadge state={order.state} />
+          {order.attentionReason === 'unassigned' ? (
+            <AttentionBadge order={order} />
+          ) : (
+            <OrderStateBadge state={order.state} />
+          )}
           <IconButton
             icon="close"
             variant="plain"
@@ -70,7 +75,7 @@ export function OrderDetail({ onClose, ...props }: OrderSectionProps & { onClose
             variant="secondary"
             size="small"
             onPress={() => onAction('edit')}
-            style={styles.flexible}
+            style={styles.footerButton}
           />
           <Button
             label={t('cancel.action')}
@@ -79,7 +84,7 @@ export function OrderDetail({ onClose, ...props }: OrderSectionProps & { onClose
             onPress={() =>
               onAction(order.cancellationFeeCents === null ? 'openIncidentToCancel' : 'cancel')
             }
-            style={styles.flexible}
+            style={styles.footerButton}
           />
         </View>
       )}
@@ -94,6 +99,7 @@ const useStyles = createStyles(({ colors }) => ({
   customerName: { flexShrink: 1 },
   closeButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  footerButton: { flexGrow: 1 },
   footer: {
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,

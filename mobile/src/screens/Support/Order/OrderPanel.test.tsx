@@ -23,7 +23,7 @@ describe('detail', () => {
   it('shows the customer, the code and the payment state', async () => {
     await renderOrder(buildSupportOrder());
 
-    expect(screen.getByRole('button', { name: 'Call 06 39 98 55 21' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call 04 65 71 55 21' })).toBeOnTheScreen();
     expect(screen.getByText('0472')).toBeOnTheScreen();
     expect(await screen.findByText('€11.10 held on the card')).toBeOnTheScreen();
   });

@@ -21,7 +21,7 @@ export function TripSummary({ order }: { order: SupportOrder }) {
         dropoffPlaceholder={t('order.erasedAddress')}
       />
       <DetailRow
-        title={`${t(`common:orderType.${order.type}`)} · ${time}`}
+        title={`${t(`common:orderTypeShort.${order.type}`)} · ${time}`}
         caption={`${t(order.scheduledAt ? 'order.scheduled' : 'order.immediate')} · ${describeTrip(order)}`}
       >
         <Text weight="semibold" isTabular>

@@ -12,7 +12,7 @@ import { PaymentsScreen } from './PaymentsScreen';
 const bill = {
   ...buildBill({ status: 'flagged', failureCount: 4 }),
   customerName: 'Camille Roux',
-  customerPhone: '+33639985521',
+  customerPhone: '+33465715521',
 };
 
 function renderPayments(params?: object) {

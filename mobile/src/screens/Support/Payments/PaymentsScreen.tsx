@@ -2,8 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { UnpaidBillView } from '@/api/generated';
-import { listUnpaidBillsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { listUnpaidBills, type UnpaidBillView } from '@/api/generated';
+import { listUnpaidBillsInfiniteQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
@@ -17,7 +17,7 @@ import { type Column, DataTable, TwoLineCell } from '../components/DataTable';
 import { LoadMoreButton } from '../components/LoadMoreButton';
 import { PageLayout } from '../components/PageLayout';
 import { PhoneLink } from '../components/PhoneLink';
-import { cursorPageOptions, liveQueryOptions, useOrderEvents } from '../liveQueries';
+import { getLiveListOptions, useOrderEvents } from '../liveQueries';
 import type { SupportScreenProps } from '../navigation';
 import { BillActions } from './BillActions';
 
@@ -28,11 +28,11 @@ export function PaymentsScreen({ navigation, route }: SupportScreenProps<'Paymen
   const status = route.params?.status === 'due' ? 'due' : 'flagged';
   const otherStatus = status === 'due' ? 'flagged' : 'due';
   useOrderEvents();
-  const query = useInfiniteQuery({
-    ...listUnpaidBillsInfiniteOptions({ query: { status } }),
-    ...cursorPageOptions,
-    ...liveQueryOptions,
-  });
+  const query = useInfiniteQuery(
+    getLiveListOptions(listUnpaidBillsInfiniteQueryKey({ query: { status } }), (cursor, signal) =>
+      listUnpaidBills({ query: { status, cursor }, signal }),
+    ),
+  );
 
   function describeAttempts({ retryAt, firstFailedAt }: UnpaidBillView): string {
     if (retryAt) return t('payments.nextRetry', { time: formatRelativeDateTime(retryAt) });

@@ -41,7 +41,7 @@ export function buildSupportOrder(overrides: Partial<SupportOrder> = {}): Suppor
       id: 'customer-1',
       firstName: 'Camille',
       lastName: 'Roux',
-      phone: '+33639985521',
+      phone: '+33465715521',
       isDeleted: false,
     },
     attentionReason: null,

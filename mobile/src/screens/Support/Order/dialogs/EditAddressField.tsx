@@ -18,6 +18,8 @@ interface EditAddressFieldProps {
   isLocked: boolean;
   /** The field error code with which the server refused to price this address. */
   previewError: string | undefined;
+  /** Called by Enter once an address has been chosen. */
+  onSubmit: () => void;
 }
 
 /** Typing clears the form's address until a result is chosen; Enter chooses the first one. */
@@ -27,6 +29,7 @@ export function EditAddressField({
   near,
   isLocked,
   previewError,
+  onSubmit,
 }: EditAddressFieldProps) {
   const { t } = useTranslation(['support', 'common']);
   const inputRef = useRef<TextInput>(null);
@@ -44,9 +47,10 @@ export function EditAddressField({
     inputRef.current?.focus();
   }
 
-  function selectFirstResult() {
+  function handleEnter() {
     const firstResult = search.data?.[0];
-    if (!value && firstResult && !search.isPlaceholderData) selectAddress(firstResult);
+    if (value) onSubmit();
+    else if (firstResult && !search.isPlaceholderData) selectAddress(firstResult);
   }
 
   return (
@@ -64,13 +68,14 @@ export function EditAddressField({
         readOnly={isLocked}
         maxLength={MAX_QUERY_LENGTH}
         autoComplete="off"
+        autoFocus={name === 'pickup'}
         selectTextOnFocus
         blurOnSubmit={false}
         onChangeText={(text) => {
           setTypedText(text);
           onChange(null);
         }}
-        onSubmitEditing={selectFirstResult}
+        onSubmitEditing={handleEnter}
       />
       <AddressResults query={query} near={near} onSelect={selectAddress} />
     </>

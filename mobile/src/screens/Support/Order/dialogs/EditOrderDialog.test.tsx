@@ -88,6 +88,19 @@ it('keeps the form when the card declines the new total', async () => {
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Blue door');
 });
 
+it('shows the new total when the price has changed since its preview', async () => {
+  mockError('put', ORDER_PATH, 409, 'price_changed');
+  await openEditDialog();
+  fillFields({ [NOTE_LABEL]: 'Blue door' });
+  await screen.findByRole('button', { name: 'Save at €12.50' });
+  mockRequest('post', `${ORDER_PATH}/preview`, { ...order, totalCents: 1300 });
+
+  await pressSave();
+
+  await screen.findByText(/^The price has changed/);
+  expect(screen.getByRole('button', { name: 'Save at €13.00' })).toBeOnTheScreen();
+});
+
 it('sends a newer version only after the operator has accepted it', async () => {
   mockError('put', ORDER_PATH, 409, 'version_conflict');
   await openEditDialog();

@@ -73,6 +73,7 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
         near={baseOrder.pickup}
         isLocked={lockedFields.includes(name)}
         previewError={getFieldErrors(preview.error)[name]}
+        onSubmit={() => !isSubmitDisabled && submission.submit()}
       />
     );
   }
