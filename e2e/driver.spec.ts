@@ -1,5 +1,6 @@
 import { API_URL, expect, getNearbyPoint, PICKUP, test as baseTest } from './fixtures';
 import type { Account, Scenario } from './fixtures';
+import { addPassenger } from './fixtures/orderEdits';
 import type { OrderOptions } from './fixtures/orders';
 import type { WindowOptions } from './fixtures/windows';
 import { DriverPage } from './pages/driver';
@@ -200,6 +201,16 @@ test.describe('changes by support', () => {
     await expect(app.getText('driver:notices.cancelled.message')).toBeVisible();
     await app.getButton('driver:notices.acknowledge').click();
     await expect(app.getText('driver:duty.onTitle')).toBeVisible();
+  });
+
+  test('tells the driver of an edit', async ({ openOrder, api, t }) => {
+    const { app, scenario } = await openOrder({ state: 'driver_en_route' });
+    await expect(app.page.getByRole('heading', { name: PICKUP.address })).toBeVisible();
+
+    await addPassenger(api, scenario);
+
+    const fields = t('driver:notices.fields.details');
+    await expect(app.getText('driver:notices.edited.message', { fields })).toBeVisible();
   });
 
   test('tells the driver of a removal', async ({ openOrder, api }) => {

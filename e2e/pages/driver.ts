@@ -66,6 +66,11 @@ export class DriverPage {
     await this.pressStep('completed');
     if (type === 'pickup') await this.enterCode('parcel', pickupCode);
     else if (handoverCode) await this.enterCode('handover', handoverCode);
-    await expect(this.getText('driver:completed.title')).toBeVisible();
+    const title = this.getText('driver:completed.title');
+    // The app asks for a confirmation away from the drop-off, and before the end of a tour.
+    const confirmation = this.getButton('driver:earlyCompletion.confirm');
+    await expect(title.or(confirmation)).toBeVisible();
+    if (await confirmation.isVisible()) await confirmation.click();
+    await expect(title).toBeVisible();
   }
 }

@@ -1,4 +1,5 @@
 import { API_URL, DROPOFF, expect, getNearbyPoint, PICKUP, test } from '../fixtures';
+import { addPassenger } from '../fixtures/orderEdits';
 import { DriverPage } from '../pages/driver';
 
 const NOTE = 'Portail vert au fond de la cour, sonnez deux fois.';
@@ -125,8 +126,11 @@ test('ride', async ({ orders, openWindow, t, captureScreen }) => {
 test('tour', async ({ orders, openWindow, t, captureScreen }) => {
   const { driver } = await orders.createOrder({ type: 'tour', state: 'in_progress' });
   const page = await openWindow(driver, { position });
-  await expect(new DriverPage(page, t).getText('driver:order.tourTimeLeft')).toBeVisible();
+  const app = new DriverPage(page, t);
+  await expect(app.getButton('driver:order.next.completed')).toBeEnabled();
   await captureScreen(page, 'tour');
+  await app.pressStep('completed');
+  await captureScreen(page, 'early-completion');
 });
 
 test('delivery and history', async ({ orders, openWindow, t, captureScreen }) => {
@@ -151,12 +155,15 @@ test('delivery and history', async ({ orders, openWindow, t, captureScreen }) =>
   await captureScreen(page, 'history');
 });
 
-test('notices and upcoming orders', async ({ orders, openWindow, t, captureScreen }) => {
+test('notices and upcoming orders', async ({ api, orders, openWindow, t, captureScreen }) => {
   const scenario = await orders.createOrder({ state: 'driver_en_route' });
   const { driver } = scenario;
   const page = await openWindow(driver, { position });
   const app = new DriverPage(page, t);
   await expect(app.getButton('driver:order.next.arrived')).toBeVisible();
+  await addPassenger(api, scenario);
+  await expect(app.getText('driver:notices.edited.title')).toBeVisible();
+  await captureScreen(page, 'notice-edited');
   await orders.advanceOrder(scenario, 'cancelled');
   await expect(app.getText('driver:notices.cancelled.title')).toBeVisible();
   await captureScreen(page, 'notice-cancelled');

@@ -190,6 +190,13 @@ export const driver: typeof french = {
       details: 'the details',
     },
   },
+  earlyCompletion: {
+    title: 'Complete it now?',
+    distance: 'You are still {{distance}} from the drop-off.',
+    tour: 'The tour has {{duration}} left.',
+    confirm: 'Complete anyway',
+    cancel: 'Keep going',
+  },
   completed: {
     title: 'Order completed',
     nothingToCollect: 'Nothing to collect: the customer pays in the app.',

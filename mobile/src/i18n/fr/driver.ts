@@ -198,6 +198,13 @@ export const driver = {
       details: 'les détails',
     },
   },
+  earlyCompletion: {
+    title: 'Terminer maintenant ?',
+    distance: 'Vous êtes encore à {{distance}} de l’arrivée.',
+    tour: 'Il reste {{duration}} de visite.',
+    confirm: 'Terminer quand même',
+    cancel: 'Continuer le trajet',
+  },
   completed: {
     title: 'Commande terminée',
     nothingToCollect: 'Rien à encaisser : le paiement est automatique.',

@@ -88,12 +88,15 @@ describe('offer', () => {
     expect(refusals).toHaveLength(1);
   });
 
-  test('says when it is no longer available', async () => {
+  test.each([
+    ['offer_unavailable', 'This offer is no longer available.'],
+    ['driver_busy', 'An order is already in progress.'],
+  ])('gives the reason for the refusal %s', async (code, message) => {
     await renderOffer();
-    mockError('post', ACCEPT_PATH, 409, 'offer_unavailable');
+    mockError('post', ACCEPT_PATH, 409, code);
     mockShift();
     await pressWhenEnabled('Accept');
-    expect(await screen.findByText('This offer is no longer available.')).toBeOnTheScreen();
+    expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   test('says that the answer needs a connection', async () => {

@@ -4,6 +4,7 @@ import { HttpResponse } from 'msw';
 import { Linking, Platform } from 'react-native';
 
 import { useConnectivityStore } from '@/stores/connectivity';
+import { useDriverPositionStore } from '@/stores/driverPosition';
 import {
   mockPastOrders,
   mockShift,
@@ -15,6 +16,7 @@ import {
   buildDriverOrder,
   childFields,
   customerContacts,
+  DRIVER_POSITION,
   getFutureTime,
   mockStateChanges,
   parcelFields,
@@ -116,13 +118,36 @@ describe('steps', () => {
     await waitFor(() => expect(changes).toEqual([{ state: 'arrived' }, { state: 'in_progress' }]));
   });
 
+  test('asks before completing far from the drop-off', async () => {
+    useDriverPositionStore.setState({ position: DRIVER_POSITION });
+    await renderOrder({ state: 'in_progress' });
+
+    await pressWhenEnabled('Complete the order');
+    await screen.findByText('You are still 2.4 km from the drop-off.');
+    await pressWhenEnabled('Keep going');
+
+    await pressWhenEnabled('Complete the order');
+    expect(screen.queryByText('Order completed')).toBeNull();
+  });
+
+  test('completes a tour early once confirmed', async () => {
+    await renderOrder({ ...tourFields, startedAt: getFutureTime(-600) });
+    mockStateChanges(() => HttpResponse.error());
+
+    await pressWhenEnabled('Complete the order');
+    await screen.findByText(/^The tour has \d+ min left/);
+    await pressWhenEnabled('Complete anyway');
+
+    expect(await screen.findByText(/^1 step saved/)).toBeOnTheScreen();
+  });
+
   test('shows the completion, then returns to waiting', async () => {
     await renderOrder({ state: 'in_progress' });
     mockPastOrders([buildDriverOrder({ state: 'completed' })]);
     const changes = mockStateChanges(() => mockShift());
 
     await pressWhenEnabled('Complete the order');
-    expect(screen.getByText('Order completed')).toBeOnTheScreen();
+    expect(await screen.findByText('Order completed')).toBeOnTheScreen();
     await waitFor(() => expect(changes).toEqual([{ state: 'completed' }]));
     await pressWhenEnabled('Ready for the next one');
 

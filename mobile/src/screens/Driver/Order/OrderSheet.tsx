@@ -20,6 +20,7 @@ import { DetailLine } from '../DetailLine';
 import { ShiftWarnings } from '../Home/ShiftWarnings';
 import { ChildWaitSheet } from './ChildWaitSheet';
 import { CodeDialog } from './CodeDialog';
+import { confirmCompletion } from './confirmCompletion';
 import { ContactList } from './ContactList';
 import { listContacts } from './contacts';
 import { IncidentDialog } from './IncidentDialog';
@@ -91,8 +92,9 @@ export function OrderSheet({ order }: { order: DriverOrder }) {
   const showPanel = (name: Panel) => setOpenPanel({ name, nextState });
   const closePanel = () => setOpenPanel(null);
 
-  function makeNextStep() {
+  async function makeNextStep() {
     if (order.requiredCode) return showPanel('code');
+    if (nextState === 'completed' && !(await confirmCompletion(order))) return;
     triggerHaptic('success');
     enqueueStep(driverId, order, { state: nextState });
   }
