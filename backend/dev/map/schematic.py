@@ -20,6 +20,7 @@ from cabriole.adapters.coordinates import EARTH_RADIUS_M
 from dev.map.blocks import draw_streets
 
 SKETCH_DIRECTORY = Path(__file__).with_name("sketches")
+COUNTRY_PATH = Path(__file__).with_name("country.toml")
 METRES_PER_DEGREE = radians(EARTH_RADIUS_M)
 COORDINATE_DECIMALS = 5
 SMOOTHING_PASS_COUNT = 3
@@ -43,6 +44,12 @@ class Sketch(BaseModel):
     parks: dict[str, str]
     streets: dict[str, str]
     districts: dict[str, str]
+
+
+class CountrySketch(BaseModel):
+    center: str
+    seas: dict[str, str]
+    islands: dict[str, str]
 
 
 class LocalProjection:
@@ -110,18 +117,30 @@ def draw_features(sketch: Sketch, projection: LocalProjection) -> Iterator[Featu
         yield Point(parse_path(position)[0]), {"layer": "places", "name": name}
 
 
-@cache
-def build_schematic() -> str:
-    features = []
+def draw_sea(sketch: CountrySketch, projection: LocalProjection) -> BaseGeometry:
+    seas, islands = (
+        shapely.union_all([Polygon(smooth_path(projection.parse_path(path))) for path in paths])
+        for paths in (sketch.seas.values(), sketch.islands.values())
+    )
+    return seas - islands
+
+
+def draw_all_features() -> Iterator[Feature]:
+    """Yield features in degrees."""
+    country = CountrySketch.model_validate(tomllib.loads(COUNTRY_PATH.read_text(encoding="utf-8")))
+    projection = LocalProjection(country.center)
+    yield projection.convert_to_degrees(draw_sea(country, projection)), {"layer": "sea"}
     for path in sorted(SKETCH_DIRECTORY.glob("*.toml")):
         sketch = Sketch.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
         projection = LocalProjection(sketch.center)
-        features += [
-            {
-                "type": "Feature",
-                "properties": properties,
-                "geometry": mapping(projection.convert_to_degrees(geometry)),
-            }
-            for geometry, properties in draw_features(sketch, projection)
-        ]
+        for geometry, properties in draw_features(sketch, projection):
+            yield projection.convert_to_degrees(geometry), properties
+
+
+@cache
+def build_schematic() -> str:
+    features = [
+        {"type": "Feature", "properties": properties, "geometry": mapping(geometry)}
+        for geometry, properties in draw_all_features()
+    ]
     return json.dumps({"type": "FeatureCollection", "features": features}, separators=(",", ":"))

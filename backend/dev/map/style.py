@@ -9,6 +9,7 @@ JsonObject = dict[str, Any]
 SOURCE_ID = "city"
 # Without `glyphs`, MapLibre draws labels with this font, which the app has loaded.
 LABEL_FONT = "Geologica_500Medium"
+MIN_CITY_ZOOM = 9
 PARK_KINDS = ["park", "wood", "garden", "forest", "cemetery"]
 
 
@@ -70,7 +71,8 @@ def build_layers(palette: Palette) -> list[JsonObject]:
             "id": "districts",
             "type": "symbol",
             "source-layer": "places",
-            "filter": ["has", "name"],
+            # A city's own name sits on its centre, where markers cover it.
+            "filter": ["all", ["has", "name"], ["!", match_kinds(["locality"])]],
             "layout": {
                 "text-field": ["get", "name"],
                 "text-font": [LABEL_FONT],
@@ -112,5 +114,14 @@ def build_schematic_style(scheme: Scheme, geojson_url: str) -> JsonObject:
         # A GeoJSON source has no layers, so each feature names its own in a property.
         is_in_layer = ["==", ["get", "layer"], layer.pop("source-layer")]
         layer["filter"] = ["all", is_in_layer, layer["filter"]]
+        layer["minzoom"] = MIN_CITY_ZOOM
+    sea = {
+        "id": "sea",
+        "type": "fill",
+        "filter": ["==", ["get", "layer"], "sea"],
+        # The coast is too rough to show beside streets.
+        "maxzoom": MIN_CITY_ZOOM,
+        "paint": {"fill-color": PALETTES[scheme].water},
+    }
     source = {"type": "geojson", "data": geojson_url, "attribution": "Plan schématique"}
-    return build_style(PALETTES[scheme], source, layers)
+    return build_style(PALETTES[scheme], source, [sea, *layers])
