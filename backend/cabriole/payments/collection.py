@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cabriole.audit.service import record_staff_action
@@ -13,7 +13,7 @@ from cabriole.core.pagination import SortKey, paginate_statement, split_page
 from cabriole.core.schemas import Page
 from cabriole.payments.charges import charge_bill, lock_bill, queue_bill_events
 from cabriole.payments.errors import BillNotUnpaidError, ChargeInProgressError
-from cabriole.payments.leases import get_lease_end, has_lease, process_row
+from cabriole.payments.leases import STALLED_DEFERRAL_COUNT, get_lease_end, has_lease, process_row
 from cabriole.payments.models import UNPAID_STATUSES, Bill, BillStatus, Payment, Refund
 from cabriole.payments.refunds import get_refundable_cents
 from cabriole.payments.schemas import (
@@ -24,6 +24,20 @@ from cabriole.payments.schemas import (
     UnpaidBillView,
 )
 from cabriole.users.models import User
+
+HAS_FAILED = Bill.first_failed_at.is_not(None)
+# The gateway has given no result for about an hour. The bill stays due and is still polled: the
+# capture may yet succeed, so it can be neither replaced nor written off.
+IS_STALLED = and_(
+    Bill.status == BillStatus.DUE,
+    Bill.due_at.is_not(None),
+    Bill.deferral_count >= STALLED_DEFERRAL_COUNT,
+)
+CONDITIONS_BY_LIST = {
+    BillStatus.FLAGGED: or_(and_(Bill.status == BillStatus.FLAGGED, HAS_FAILED), IS_STALLED),
+    BillStatus.DUE: and_(Bill.status == BillStatus.DUE, HAS_FAILED, ~IS_STALLED),
+}
+SORT_TIME = func.coalesce(Bill.first_failed_at, Bill.created_at)
 
 
 async def get_order_payments(context: Context, order_id: UUID) -> OrderPaymentsView:
@@ -53,17 +67,16 @@ async def list_unpaid_bills(
             *(Bill.__table__.c[name] for name in BillView.model_fields),
             (User.first_name + " " + User.last_name).label("customer_name"),
             User.phone.label("customer_phone"),
+            SORT_TIME.label("sort_time"),
         )
         .join_from(Bill, User, User.id == Bill.customer_id)
-        .where(Bill.status == status, Bill.first_failed_at.is_not(None))
+        .where(CONDITIONS_BY_LIST[status])
     )
     result = await context.database.execute(
-        paginate_statement(
-            statement, Bill.first_failed_at, Bill.order_id, cursor=cursor, limit=limit
-        )
+        paginate_statement(statement, SORT_TIME, Bill.order_id, cursor=cursor, limit=limit)
     )
     rows, next_cursor = split_page(
-        result.all(), limit, lambda row: SortKey(row.first_failed_at, row.order_id)
+        result.all(), limit, lambda row: SortKey(row.sort_time, row.order_id)
     )
     return Page(items=[UnpaidBillView.model_validate(row) for row in rows], next_cursor=next_cursor)
 

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable, Sequence
 from datetime import datetime, timedelta
 from typing import Any, TypeVar
+from uuid import UUID
 
 import structlog
 from sqlalchemy import ColumnElement, or_, select, update
@@ -24,6 +25,8 @@ PROCESSING_TIMEOUT_S = 50
 BATCH_SIZE = 50
 MIN_BACKOFF_S = 2
 MAX_BACKOFF_S = 300
+# The backoffs before this many deferrals add up to about an hour.
+STALLED_DEFERRAL_COUNT = 19
 
 
 def get_lease_end() -> datetime:
@@ -71,6 +74,11 @@ async def defer_row(context: Context, row: Leased) -> None:
     model = type(row)
     [key] = class_mapper(model).primary_key
     backoff_s = min(MIN_BACKOFF_S * 2**row.deferral_count, MAX_BACKOFF_S)
+    if row.deferral_count + 1 == STALLED_DEFERRAL_COUNT:
+        # The key of a token deletion is the card's token, which must not be logged.
+        row_id = getattr(row, key.name)
+        logged_id = str(row_id) if isinstance(row_id, UUID) else None
+        logger.error("gateway_operation_stalled", row_type=model.__name__, row_id=logged_id)
     await context.database.execute(
         update(model)
         .where(key == getattr(row, key.name), model.locked_until == row.locked_until)

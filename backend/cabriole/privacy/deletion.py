@@ -14,6 +14,7 @@ from cabriole.notifications.messages import AccountDeletedMessage
 from cabriole.notifications.service import discard_emails, queue_email
 from cabriole.orders.erasure import erase_customer_orders, has_open_order
 from cabriole.payments.bills import has_unpaid_bill, remove_card
+from cabriole.payments.erasure import erase_payment_reasons
 from cabriole.privacy.errors import DeletionBlockedByOrderError, DeletionBlockedByUnpaidChargeError
 from cabriole.users.models import User
 
@@ -46,4 +47,5 @@ async def delete_account(context: Context, customer_id: UUID) -> None:
             raise DeletionBlockedByUnpaidChargeError
         await remove_card(session, customer_id)
         await erase_customer_orders(session, customer_id)
+        await erase_payment_reasons(session, customer_id)
         await anonymize_user(session, user)

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from cabriole.audit.models import StaffAction
-from cabriole.payments.leases import claim_due_rows
+from cabriole.payments.leases import STALLED_DEFERRAL_COUNT, claim_due_rows
 from cabriole.payments.models import Bill
 from dev.gateway.cards import APPROVED_CARD
 from dev.gateway.fake import Fault
@@ -120,3 +120,38 @@ async def test_unknown_order_is_not_found(payer):
     ]
 
     assert {read_error(response) for response in responses} == {(404, "not_found")}
+
+
+@pytest.fixture
+async def stalled_order(payer):
+    """An order whose capture the gateway has kept processing for over an hour."""
+    payer.gateway.inject_fault("capture_payment", Fault.PROCESSING)
+    payer.gateway.inject_fault("get_payment", Fault.PROCESSING, count=100)
+    order = await payer.complete_ride()
+    for _ in range(STALLED_DEFERRAL_COUNT - 1):
+        assert (await list_bills(payer))["items"] == []
+        await payer.advance_time()
+    return order
+
+
+async def test_payment_that_stays_processing_reaches_the_flagged_list(payer, stalled_order):
+    [bill] = (await list_bills(payer))["items"]
+
+    assert (bill["orderId"], bill["status"], bill["failureCount"]) == (
+        stalled_order["id"],
+        "due",
+        0,
+    )
+
+
+async def test_stalled_payment_cannot_be_written_off(payer, stalled_order):
+    assert read_error(await payer.write_off_bill(stalled_order)) == (409, "charge_in_progress")
+
+
+async def test_stalled_payment_leaves_the_flagged_list_once_captured(payer, stalled_order):
+    payer.gateway.clear_faults()
+
+    await payer.advance_time()
+
+    assert (await list_bills(payer))["items"] == []
+    assert payer.read_ledger() == [("captured", 1110)]
