@@ -7,7 +7,7 @@ from cabriole.app import create_app
 from cabriole.core.context import Adapters
 from cabriole.core.logs import configure_logging
 from cabriole.production_settings import load_production_settings
-from cabriole.worker import create_worker
+from cabriole.worker import create_worker, enable_heartbeat
 
 settings = load_production_settings()
 configure_logging(settings.log_level)
@@ -21,3 +21,5 @@ adapters = Adapters(
 
 app = create_app(settings, adapters)
 worker = create_worker(settings, adapters)
+if settings.heartbeat_path is not None:
+    enable_heartbeat(settings.heartbeat_path)

@@ -2,8 +2,8 @@
 
 import re
 from email.utils import parseaddr
+from pathlib import Path
 from typing import Annotated
-from urllib.parse import urlsplit
 
 from pydantic import (
     AfterValidator,
@@ -22,6 +22,7 @@ from cabriole.core.settings import Settings
 PLACEHOLDER_PATTERN = re.compile(
     r"change[-_ ]?me|replace[-_ ]?me|placeholder|^(todo|xxx+|\.\.\.|<[^@]*>)$", re.IGNORECASE
 )
+MAX_PORT = 65_535
 HTTP_SCHEMES = ("http", "https")
 SCHEMES_BY_SETTING = {
     "database_url": ("postgresql", "postgres", "postgresql+asyncpg"),
@@ -62,9 +63,14 @@ class ProductionSettings(Settings):
     osrm_url: str
     addok_url: str
 
+    # A file that a worker or the scheduler touches at each job.
+    heartbeat_path: Path | None = None
+
     @field_validator("*", mode="before")
     @classmethod
     def reject_placeholder(cls, value: object) -> object:
+        if isinstance(value, str) and value.isspace():
+            raise ValueError("is blank")
         if isinstance(value, str) and PLACEHOLDER_PATTERN.search(value.strip()):
             raise ValueError("is a placeholder")
         return value
@@ -73,9 +79,16 @@ class ProductionSettings(Settings):
     @classmethod
     def check_scheme(cls, url: str, info: ValidationInfo) -> str:
         schemes = SCHEMES_BY_SETTING[str(info.field_name)]
-        if urlsplit(url).scheme not in schemes:
+        if not url.startswith(tuple(f"{scheme}://" for scheme in schemes)):
             raise ValueError(f"must start with {schemes[0]}://")
         return url
+
+    @field_validator("database_pool_size", "smtp_port")
+    @classmethod
+    def check_range(cls, number: int) -> int:
+        if not 1 <= number <= MAX_PORT:
+            raise ValueError(f"must be between 1 and {MAX_PORT}")
+        return number
 
     @field_validator("cors_origins")
     @classmethod

@@ -1,5 +1,6 @@
 import asyncio
 from functools import cache
+from pathlib import Path
 from secrets import token_hex
 from typing import Any
 
@@ -21,6 +22,8 @@ from cabriole.quotes import tasks as quotes_tasks
 from cabriole.receipts import tasks as receipts_tasks
 from cabriole.shifts import tasks as shifts_tasks
 
+logger = structlog.get_logger()
+
 JOBS = (
     *auth_tasks.JOBS,
     *checkout_tasks.JOBS,
@@ -35,13 +38,41 @@ JOBS = (
 )
 # A run that waited longer than this or its interval is dropped: the next one finds the same rows.
 MIN_EXPIRY_S = 5
+# Frees a worker from a connection that neither answers nor closes. Jobs are safe to interrupt.
+JOB_TIMEOUT_S = 120
+BROKER_TIMEOUT_S = 5
+
+
+async def run_job_once(context: Context, job: Job) -> None:
+    """Log a failure here, because Celery's own entry would quote the exception's message."""
+    structlog.contextvars.bind_contextvars(job=job.name, run_id=token_hex(8))
+    try:
+        async with asyncio.timeout(max(job.interval_s, JOB_TIMEOUT_S)):
+            await job.run(context)
+    except Exception as error:
+        logger.error("job_failed", exc_info=error)
+
+
+def enable_heartbeat(path: Path) -> None:
+    """Touch `path` whenever this process runs or schedules a job, for a health check to read."""
+
+    def touch_heartbeat(**_arguments: Any) -> None:
+        path.touch()
+
+    signals.task_postrun.connect(touch_heartbeat, weak=False)
+    signals.after_task_publish.connect(touch_heartbeat, weak=False)
 
 
 def create_worker(settings: Settings, adapters: Adapters) -> Celery:
     """Build the Celery application for `celery worker` (prefork or solo) and `celery beat`."""
     worker = Celery("cabriole", broker=settings.redis_url, set_as_current=False)
     worker.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_prefix}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_prefix}:",
+            "socket_connect_timeout": BROKER_TIMEOUT_S,
+            "socket_timeout": BROKER_TIMEOUT_S,
+            "socket_keepalive": True,
+        },
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,
@@ -59,14 +90,10 @@ def create_worker(settings: Settings, adapters: Adapters) -> Celery:
         return asyncio.Runner(), Context(settings, adapters)
 
     def register_job(job: Job) -> None:
-        async def run_with_log_context(context: Context) -> None:
-            structlog.contextvars.bind_contextvars(job=job.name, run_id=token_hex(8))
-            await job.run(context)
-
         @worker.task(name=job.name, shared=False)
         def run_job() -> None:
             runner, context = get_process_state()
-            runner.run(run_with_log_context(context))
+            runner.run(run_job_once(context, job))
 
         worker.conf.beat_schedule[job.name] = {
             "task": job.name,

@@ -4,8 +4,10 @@ import traceback
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-# These libraries log full URLs, which hold addresses and positions, or a line for every job.
-VERBOSE_LOGGER_NAMES = ("httpx", "httpcore", "uvicorn.access", "celery", "fontTools")
+# Below this level libraries log URLs, socket frames and email bodies, whatever LOG_LEVEL is.
+MIN_LIBRARY_LEVEL = logging.WARNING
+# uvicorn gives these loggers a level and a plain-text handler before it imports the application.
+UVICORN_LOGGER_NAMES = ("uvicorn", "uvicorn.error", "uvicorn.access")
 
 
 def summarize_exception(_logger: WrappedLogger, _method: str, event: EventDict) -> EventDict:
@@ -37,6 +39,11 @@ def configure_logging(log_level: str) -> None:
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
-    logging.basicConfig(handlers=[handler], level=log_level.upper(), force=True)
-    for name in VERBOSE_LOGGER_NAMES:
-        logging.getLogger(name).setLevel(logging.WARNING)
+    library_level = max(MIN_LIBRARY_LEVEL, logging.getLevelNamesMapping()[log_level.upper()])
+    handler.setLevel(library_level)
+    logging.basicConfig(handlers=[handler], level=library_level, force=True)
+    logging.captureWarnings(True)
+    for library_logger in map(logging.getLogger, UVICORN_LOGGER_NAMES):
+        library_logger.handlers.clear()
+        library_logger.setLevel(library_level)
+        library_logger.propagate = True
