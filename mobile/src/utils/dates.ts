@@ -34,10 +34,6 @@ export function formatDate(value: DateInput): string {
   return formatParisDate(value, 'd MMM yyyy');
 }
 
-export function formatDateTime(value: DateInput): string {
-  return `${formatDate(value)}, ${formatTime(value)}`;
-}
-
 export function formatMonth(value: DateInput): string {
   return capitalize(formatParisDate(value, 'LLLL yyyy'));
 }

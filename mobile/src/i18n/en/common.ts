@@ -6,7 +6,6 @@ export const common: typeof french = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
-    confirm: 'Confirm',
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
@@ -36,7 +35,7 @@ export const common: typeof french = {
   },
   route: { pickup: 'Pickup', dropoff: 'Drop-off' },
   dates: { today: 'Today', tomorrow: 'Tomorrow', yesterday: 'Yesterday' },
-  dateTime: { placeholder: 'Choose', parisTime: 'Paris time' },
+  dateTime: { placeholder: 'Choose' },
   roles: { customer: 'Customer', driver: 'Driver', support: 'Operator', admin: 'Administrator' },
   orderType: {
     ride: 'Ride',

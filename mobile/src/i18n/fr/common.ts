@@ -4,7 +4,6 @@ export const common = {
     back: 'Retour',
     cancel: 'Annuler',
     close: 'Fermer',
-    confirm: 'Confirmer',
     continue: 'Continuer',
     delete: 'Supprimer',
     done: 'Terminé',
@@ -34,7 +33,7 @@ export const common = {
   },
   route: { pickup: 'Départ', dropoff: 'Arrivée' },
   dates: { today: 'Aujourd’hui', tomorrow: 'Demain', yesterday: 'Hier' },
-  dateTime: { placeholder: 'Choisir', parisTime: 'Heure de Paris' },
+  dateTime: { placeholder: 'Choisir' },
   roles: {
     customer: 'Client',
     driver: 'Conducteur',
