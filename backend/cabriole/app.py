@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -31,7 +32,9 @@ from cabriole.support.router import router as support_router
 from cabriole.system.router import router as system_router
 from cabriole.tracking.router import router as tracking_router
 
-# Routes are matched in this order, so the busiest come first.
+GC_ALLOCATION_THRESHOLD = 20_000
+
+# Routes are matched in this order, so the most frequently called come first.
 ROUTERS = (
     shifts_router,
     orders_router,
@@ -55,8 +58,16 @@ ROUTERS = (
 )
 
 
+def tune_garbage_collector() -> None:
+    """Stop rescanning the imported libraries, and the objects of every request in flight."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 @asynccontextmanager
-async def close_connections_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    tune_garbage_collector()
     yield
     await app.state.event_hub.close()
     await app.state.context.close()
@@ -70,7 +81,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = FastAPI(
         title="Cabriole",
         version="1.0.0",
-        lifespan=close_connections_on_shutdown,
+        lifespan=manage_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
         # The documentation page loads its scripts from a CDN.

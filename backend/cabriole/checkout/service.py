@@ -26,13 +26,13 @@ from cabriole.orders.columns import OrderRow, flatten_priced_trip
 from cabriole.orders.enums import AuthorizationStatus
 from cabriole.orders.lifecycle import Cause, queue_order
 from cabriole.orders.models import Order
-from cabriole.orders.references import generate_code, generate_reference
-from cabriole.orders.renewal import GATEWAY_LEASE
+from cabriole.orders.references import generate_order_code, generate_reference
 from cabriole.orders.rules import calculate_dispatch_time
 from cabriole.orders.states import OrderState, Trigger
-from cabriole.orders.timeline import create_digest
+from cabriole.orders.timeline import create_snapshot
 from cabriole.payments.bills import adopt_authorization, authorize_bill, open_bill
 from cabriole.payments.errors import CardRequiredError
+from cabriole.payments.leases import LEASE_DURATION
 from cabriole.quotes.errors import QuoteExpiredError
 from cabriole.quotes.models import StoredQuote
 from cabriole.quotes.schemas import PricedTrip
@@ -64,6 +64,11 @@ SELECT_QUOTE = (
     .with_for_update(of=Customer, read=True)
 )
 INSERT_ORDER = insert(Order).on_conflict_do_nothing().returning(Order.id)
+LOCK_CLAIMED_ORDER = (
+    select(Order)
+    .where(Order.id == bindparam("order_id"), Order.locked_until == bindparam("locked_until"))
+    .with_for_update(key_share=True)
+)
 
 
 @dataclass(frozen=True)
@@ -99,11 +104,11 @@ async def insert_order(
             "customer_id": quote.customer_id,
             "city_id": quote.city_id,
             "state": OrderState.QUOTED,
-            "pickup_code": generate_code(),
-            "handover_code": generate_code(),
+            "pickup_code": generate_order_code(),
+            "handover_code": generate_order_code(),
             "dispatch_at": now,
             "service_at": now,
-            "locked_until": now + GATEWAY_LEASE,
+            "locked_until": now + LEASE_DURATION,
         },
     )
     if result.first() is None:
@@ -122,7 +127,7 @@ async def reclaim_order(session: AsyncSession, order_id: UUID, now: datetime) ->
             Order.confirmed_at.is_(None),
             or_(Order.locked_until.is_(None), Order.locked_until < now),
         )
-        .values(locked_until=now + GATEWAY_LEASE)
+        .values(locked_until=now + LEASE_DURATION)
         .returning(Order.id)
     )
 
@@ -142,12 +147,13 @@ async def claim_order(session: AsyncSession, quote: OrderRow) -> Claim | None:
         return None
     if priced_trip.discount is not None:
         await redeem_discount(session, priced_trip.discount.code, quote.customer_id, order_id)
-    return Claim(order_id, priced_trip.price.total_cents, now + GATEWAY_LEASE)
+    return Claim(order_id, priced_trip.price.total_cents, now + LEASE_DURATION)
 
 
 async def lock_claimed_order(session: AsyncSession, claim: Claim) -> Order | None:
-    order = await session.get_one(Order, claim.order_id, with_for_update={"key_share": True})
-    return order if order.locked_until == claim.locked_until else None
+    return await session.scalar(
+        LOCK_CLAIMED_ORDER, {"order_id": claim.order_id, "locked_until": claim.locked_until}
+    )
 
 
 async def release_claim(session: AsyncSession, order: Order) -> None:
@@ -164,7 +170,9 @@ async def request_driver(session: AsyncSession, order: Order) -> None:
     if order.dispatch_at > now:
         order.authorization_status = AuthorizationStatus.UNVERIFIED
     queue_order(session, order, Cause(Trigger.CUSTOMER, order.customer_id))
-    await notify_user(session, order.customer_id, OrderConfirmedMessage(order=create_digest(order)))
+    await notify_user(
+        session, order.customer_id, OrderConfirmedMessage(order=create_snapshot(order))
+    )
 
 
 async def authorize_order(context: Context, claim: Claim) -> None:

@@ -7,7 +7,7 @@ from cabriole.orders.models import Order
 
 
 async def release_abandoned_claims(context: Context) -> None:
-    """Resolve confirmations cut short by a crash. The payments job voids their authorization."""
+    """Resolve confirmations interrupted by a crash. The payments job voids their authorization."""
     is_abandoned = Order.confirmed_at.is_(None) & (Order.locked_until < get_current_time())
     await process_orders(context, is_abandoned, release_claim)
 

@@ -13,7 +13,7 @@ from cabriole.orders.enums import AuthorizationStatus
 from cabriole.orders.lifecycle import TIMER_CAUSE, expire_order, queue_order
 from cabriole.orders.models import IS_OPEN, Order
 from cabriole.orders.states import OrderState
-from cabriole.orders.timeline import announce_order_change
+from cabriole.orders.timeline import queue_order_events
 
 # Past this, an order whose authorization could not be checked stops holding its driver.
 AUTHORIZATION_CHECK_TIMEOUT = timedelta(minutes=5)
@@ -24,7 +24,7 @@ async def activate_or_queue_order(session: AsyncSession, order: Order) -> None:
     is_available = driver and driver.on_duty and not await has_active_order(session, driver.id)
     if is_available and order.authorization_status is AuthorizationStatus.VALID:
         activate_order(order)
-        announce_order_change(session, order)
+        queue_order_events(session, order)
     else:
         queue_order(session, order, TIMER_CAUSE)
 

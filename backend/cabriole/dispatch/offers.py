@@ -31,7 +31,7 @@ from cabriole.orders.lifecycle import (
 from cabriole.orders.models import IS_OPEN, Order
 from cabriole.orders.schemas import OrderStatus
 from cabriole.orders.states import OrderState, Trigger
-from cabriole.orders.timeline import add_timeline_event, announce_shift_change
+from cabriole.orders.timeline import add_timeline_event, queue_shift_event
 
 OFFER_DURATION = timedelta(seconds=30)
 # A locked phone has no socket and learns of an offer from its next ping, up to 30 s later.
@@ -71,7 +71,7 @@ async def offer_order(context: Context, session: AsyncSession, order: Order) -> 
     order.offered_at = now
     order.offer_expires_at = now + (OFFER_DURATION if has_socket else OFFER_DURATION_WITHOUT_SOCKET)
     add_timeline_event(session, order, TimelineEventKind.OFFER_SENT, driver_id=driver_id)
-    announce_shift_change(session, driver_id)
+    queue_shift_event(session, driver_id)
 
 
 async def expire_offer(session: AsyncSession, order: Order) -> None:

@@ -20,14 +20,14 @@ class Content:
     # The target of the table's button, relative to WEB_URL.
     link_path: str | None = None
     reference: str | None = None
-    order: messages.OrderDigest | None = None
+    order: messages.OrderSnapshot | None = None
     rows: dict[str, str] = field(default_factory=dict)
     amount: tuple[str, str] | None = None
     is_warning: bool = False
 
 
 def build_order_content(
-    table_name: str, order: messages.OrderDigest, catalog: Catalog, *, is_warning: bool = False
+    table_name: str, order: messages.OrderSnapshot, catalog: Catalog, *, is_warning: bool = False
 ) -> Content:
     scheduled_at = order.scheduled_at
     return Content(

@@ -24,7 +24,7 @@ class CodePurpose(StrEnum):
     PASSWORD_RESET = "password_reset"
 
 
-class OrderDigest(BaseModel):
+class OrderSnapshot(BaseModel):
     order_reference: str
     type: OrderType
     pickup_address: str
@@ -59,39 +59,39 @@ class InvitationMessage(BaseModel):
 
 class OrderConfirmedMessage(BaseModel):
     kind: Literal["order_confirmed"] = "order_confirmed"
-    order: OrderDigest
+    order: OrderSnapshot
 
 
 class DriverAssignedMessage(BaseModel):
     kind: Literal["driver_assigned"] = "driver_assigned"
-    order: OrderDigest
+    order: OrderSnapshot
 
 
 class NoDriverMessage(BaseModel):
     kind: Literal["no_driver"] = "no_driver"
-    order: OrderDigest
+    order: OrderSnapshot
 
 
 class OrderChangedMessage(BaseModel):
     kind: Literal["order_changed"] = "order_changed"
-    order: OrderDigest
+    order: OrderSnapshot
 
 
 class AuthorizationDeclinedMessage(BaseModel):
     kind: Literal["authorization_declined"] = "authorization_declined"
-    order: OrderDigest
+    order: OrderSnapshot
 
 
 class OrderCancelledMessage(BaseModel):
     kind: Literal["order_cancelled"] = "order_cancelled"
-    order: OrderDigest
+    order: OrderSnapshot
     reason: str
     fee_cents: int
 
 
 class HandoverMessage(BaseModel):
     kind: Literal["handover"] = "handover"
-    order: OrderDigest
+    order: OrderSnapshot
     at: datetime
     method: HandoverMethod
     receiver_name: str | None

@@ -11,7 +11,7 @@ from cabriole.orders.estimates import calculate_pace
 from cabriole.orders.lifecycle import lock_order
 from cabriole.orders.models import Order
 from cabriole.orders.states import OrderState
-from cabriole.orders.timeline import announce_order_change
+from cabriole.orders.timeline import queue_order_events
 
 logger = structlog.get_logger()
 
@@ -45,4 +45,4 @@ async def route_approach(context: Context, order_id: UUID) -> None:
         if current_leg == (OrderState.DRIVER_EN_ROUTE, leg.id, pickup):
             order.approach_geometry = route.geometry
             order.pace_s_per_m = calculate_pace(origin, pickup, route.duration_s)
-            announce_order_change(session, order)
+            queue_order_events(session, order)

@@ -21,7 +21,7 @@ from cabriole.orders.lifecycle import (
 from cabriole.orders.models import IS_OPEN, Order
 from cabriole.orders.rules import ACCEPT_TIMEOUT
 from cabriole.orders.states import OrderState, Trigger
-from cabriole.orders.timeline import announce_shift_change, create_digest
+from cabriole.orders.timeline import create_snapshot, queue_shift_event
 from cabriole.users.models import User
 
 ActiveOrder = aliased(Order)
@@ -66,12 +66,14 @@ async def assign_driver(session: AsyncSession, order: Order, driver_id: UUID, ca
     if is_due:
         await check_availability(session, driver)
 
-    detach_driver(session, order)
+    detach_driver(session, order, cause)
     order.driver_id = driver_id
     transition_order(session, order, OrderState.ASSIGNED, cause)
     if is_due:
         activate_order(order)
-    await notify_user(session, order.customer_id, DriverAssignedMessage(order=create_digest(order)))
+    await notify_user(
+        session, order.customer_id, DriverAssignedMessage(order=create_snapshot(order))
+    )
 
 
 async def release_driver(session: AsyncSession, driver_id: UUID, actor_id: UUID) -> None:
@@ -80,11 +82,15 @@ async def release_driver(session: AsyncSession, driver_id: UUID, actor_id: UUID)
         select(Order).where(Order.driver_id == driver_id, IS_OPEN).with_for_update(key_share=True)
     )
     await session.execute(lock_orders)
-    await session.execute(update(Driver).where(Driver.id == driver_id).values(on_duty=False))
+    await session.execute(
+        update(Driver)
+        .where(Driver.id == driver_id)
+        .values(on_duty=False, last_lat=None, last_lon=None, last_fix_at=None)
+    )
     # Read again: an assignment may have committed while the driver's lock was awaited.
     orders = await session.scalars(lock_orders)
     for order in orders.all():
         if order.state is OrderState.IN_PROGRESS:
             raise DriverBusyError(f"Driver {driver_id} has order {order.id} in progress")
         queue_order(session, order, Cause(Trigger.SUPPORT, actor_id))
-    announce_shift_change(session, driver_id)
+    queue_shift_event(session, driver_id)

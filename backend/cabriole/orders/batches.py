@@ -19,7 +19,7 @@ async def process_orders(
 ) -> None:
     """Run `process_order` on each order that meets `condition`, in a transaction of its own.
 
-    An order that is locked, or that fails, is left for the next run and holds up no other.
+    An order that is locked, or that fails, is left for the next run and does not block the others.
     """
     order_ids = await context.database.execute(
         select(Order.id).where(condition).order_by(Order.dispatch_at).limit(BATCH_SIZE)

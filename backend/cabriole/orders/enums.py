@@ -34,3 +34,7 @@ class TimelineEventKind(StrEnum):
     FEE_WAIVED = "fee_waived"
     AUTHORIZATION_DECLINED = "authorization_declined"
     AUTHORIZATION_RENEWED = "authorization_renewed"
+    # These three are read from the staff actions that the payment routes record.
+    REFUND_PAYMENT = "refund_payment"
+    RETRY_BILL = "retry_bill"
+    WRITE_OFF_BILL = "write_off_bill"

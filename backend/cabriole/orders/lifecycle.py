@@ -12,27 +12,28 @@ from cabriole.core.enums import HandoverMethod
 from cabriole.discounts.service import release_discount
 from cabriole.notifications.messages import HandoverMessage, NoDriverMessage, OrderCancelledMessage
 from cabriole.notifications.service import notify_user
-from cabriole.orders.enums import IncidentKind, TimelineEventKind
+from cabriole.orders.enums import TimelineEventKind
 from cabriole.orders.errors import (
     InvalidTransitionError,
     VersionConflictError,
     create_order_not_found_error,
 )
 from cabriole.orders.models import Order
-from cabriole.orders.rules import calculate_cancellation_fee, calculate_no_driver_time
+from cabriole.orders.rules import (
+    STATE_BY_STEP_INCIDENT,
+    calculate_cancellation_fee,
+    calculate_no_driver_time,
+)
 from cabriole.orders.states import OrderState, Trigger, is_transition_allowed
 from cabriole.orders.timeline import (
     add_timeline_event,
-    announce_shift_change,
-    create_digest,
+    create_snapshot,
+    queue_shift_event,
     record_order_change,
 )
 from cabriole.payments.bills import close_bill
 from cabriole.pricing.schemas import PriceLine, PriceLineKind
 from cabriole.receipts.schemas import ReceiptDraft
-
-# These describe one step, so they end with it. Other incidents wait for support.
-STEP_INCIDENT_KINDS = (IncidentKind.CUSTOMER_ABSENT, IncidentKind.HANDOVER_FAILED)
 
 
 @dataclass(frozen=True)
@@ -65,7 +66,7 @@ def check_transition(order: Order, state: OrderState, trigger: Trigger) -> None:
 
 
 def clear_offer(session: AsyncSession, order: Order) -> None:
-    announce_shift_change(session, order.offered_driver_id)
+    queue_shift_event(session, order.offered_driver_id)
     order.offered_driver_id = order.offered_at = order.offer_expires_at = None
 
 
@@ -79,7 +80,7 @@ def transition_order(session: AsyncSession, order: Order, state: OrderState, cau
     order.state = state
     order.no_driver_at = order.accept_by = order.approach_geometry = order.pace_s_per_m = None
     clear_offer(session, order)
-    if order.incident_kind in STEP_INCIDENT_KINDS:
+    if order.incident_kind in STATE_BY_STEP_INCIDENT:
         clear_incident(order)
     record_order_change(
         session,
@@ -91,8 +92,23 @@ def transition_order(session: AsyncSession, order: Order, state: OrderState, cau
     )
 
 
-def detach_driver(session: AsyncSession, order: Order) -> None:
-    announce_shift_change(session, order.driver_id)
+def record_incident_resolution(session: AsyncSession, order: Order, cause: Cause) -> None:
+    record_order_change(
+        session,
+        order,
+        TimelineEventKind.INCIDENT_RESOLVED,
+        actor_id=cause.actor_id,
+        incident_kind=order.incident_kind,
+        reason=cause.reason,
+    )
+
+
+def detach_driver(session: AsyncSession, order: Order, cause: Cause) -> None:
+    if order.incident_kind is not None and cause.trigger is Trigger.SUPPORT:
+        # Replacing the driver is support's answer to the incident.
+        record_incident_resolution(session, order, cause)
+        clear_incident(order)
+    queue_shift_event(session, order.driver_id)
     order.driver_id = order.arrived_at = None
     order.is_active = False
     order.pickup_code_failure_count = 0
@@ -111,7 +127,7 @@ def queue_order(session: AsyncSession, order: Order, cause: Cause) -> None:
             mark_unanswered(order, order.driver_id)
         else:
             order.declined_driver_ids = [*order.declined_driver_ids, order.driver_id]
-        detach_driver(session, order)
+        detach_driver(session, order, cause)
     order.no_driver_at = calculate_no_driver_time(order.dispatch_at, get_current_time())
 
 
@@ -155,7 +171,7 @@ async def complete_order(
     await end_order(session, order, OrderState.COMPLETED, cause, lines)
     if handover_method is not None:
         message = HandoverMessage(
-            order=create_digest(order),
+            order=create_snapshot(order),
             at=get_current_time(),
             method=handover_method,
             receiver_name=receiver_name,
@@ -184,11 +200,11 @@ async def cancel_order(
     fee_line = PriceLine(kind=PriceLineKind.CANCELLATION_FEE, amount_cents=fee_cents)
     await end_order(session, order, OrderState.CANCELLED, cause, [fee_line] if fee_cents else [])
     message = OrderCancelledMessage(
-        order=create_digest(order), reason=cause.reason or "", fee_cents=fee_cents
+        order=create_snapshot(order), reason=cause.reason or "", fee_cents=fee_cents
     )
     await notify_user(session, order.customer_id, message)
 
 
 async def expire_order(session: AsyncSession, order: Order) -> None:
     await end_order(session, order, OrderState.NO_DRIVER, TIMER_CAUSE, [])
-    await notify_user(session, order.customer_id, NoDriverMessage(order=create_digest(order)))
+    await notify_user(session, order.customer_id, NoDriverMessage(order=create_snapshot(order)))

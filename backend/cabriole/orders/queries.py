@@ -26,12 +26,11 @@ from cabriole.orders.models import IS_CONFIRMED, IS_OPEN, Order
 from cabriole.orders.rules import are_contacts_visible, calculate_cancellation_fee
 from cabriole.orders.schemas import CustomerOrder, OrderPlace, OrderScope, OrderSummary
 from cabriole.orders.states import OrderState, Trigger, is_transition_allowed
-from cabriole.payments.models import Bill, BillStatus
+from cabriole.payments.models import UNPAID_STATUSES, Bill
 from cabriole.users.models import User
 
 RECENT_ADDRESS_COUNT = 8
 RECENT_ORDER_COUNT = 30
-UNPAID_BILL_STATUSES = (BillStatus.DUE, BillStatus.FLAGGED)
 
 PLACE_COLUMNS = (
     Order.pickup_address,
@@ -41,7 +40,7 @@ PLACE_COLUMNS = (
     Order.dropoff_lat,
     Order.dropoff_lon,
 )
-OUTLINE_COLUMNS = (
+BASE_COLUMNS = (
     *PLACE_COLUMNS,
     Order.id,
     Order.order_reference,
@@ -97,7 +96,7 @@ SELECT_RECENT_PLACES = (
 
 @cache
 def select_summaries(scope: OrderScope) -> Select[*tuple[Any, ...]]:
-    return select_orders_with_driver(*OUTLINE_COLUMNS, Order.pickup_code, Order.driver_id).where(
+    return select_orders_with_driver(*BASE_COLUMNS, Order.pickup_code, Order.driver_id).where(
         IS_OWN_ORDER, SCOPE_CONDITIONS[scope]
     )
 
@@ -133,7 +132,7 @@ def read_cancellation_fee(row: OrderRow) -> int | None:
 def is_card_update_needed(row: OrderRow) -> bool:
     if row.ended_at is None:
         return row.authorization_status is AuthorizationStatus.DECLINED
-    return row.bill_status in UNPAID_BILL_STATUSES and row.bill_failure_count > 0
+    return row.bill_status in UNPAID_STATUSES and row.bill_failure_count > 0
 
 
 def read_detail_values(row: OrderRow, now: datetime) -> Values:
@@ -144,6 +143,14 @@ def read_detail_values(row: OrderRow, now: datetime) -> Values:
         "cancellation_fee_cents": read_cancellation_fee(row),
         "needs_card_update": is_card_update_needed(row),
     }
+
+
+async def get_order_row(context: Context, order_id: UUID) -> OrderRow:
+    result = await context.database.execute(select(Order).where(Order.id == order_id, IS_CONFIRMED))
+    row = result.one_or_none()
+    if row is None:
+        raise create_order_not_found_error(order_id)
+    return row
 
 
 async def get_customer_order(context: Context, customer_id: UUID, order_id: UUID) -> CustomerOrder:

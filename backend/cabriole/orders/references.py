@@ -20,5 +20,5 @@ def parse_reference(text: str) -> str | None:
     return format_reference(characters) if len(characters) == REFERENCE_LENGTH else None
 
 
-def generate_code() -> str:
+def generate_order_code() -> str:
     return f"{randbelow(10_000):04}"

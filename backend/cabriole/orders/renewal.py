@@ -16,15 +16,15 @@ from cabriole.notifications.service import notify_user
 from cabriole.orders.enums import AuthorizationStatus, TimelineEventKind
 from cabriole.orders.lifecycle import lock_order
 from cabriole.orders.models import IS_OPEN, Order
-from cabriole.orders.timeline import add_timeline_event, announce_order_change, create_digest
+from cabriole.orders.timeline import add_timeline_event, create_snapshot, queue_order_events
 from cabriole.payments.bills import adopt_authorization, authorize_bill, is_authorization_valid
 from cabriole.payments.errors import CardDeclinedError, CardRequiredError, PaymentUnavailableError
+from cabriole.payments.leases import LEASE_DURATION
 
 logger = structlog.get_logger()
 
 # Long enough for the search, the approach and the longest tour.
 REQUIRED_VALIDITY = timedelta(hours=6)
-GATEWAY_LEASE = timedelta(seconds=90)
 # Short, because the order's ten-minute deadline runs meanwhile.
 RETRY_DELAY = timedelta(seconds=10)
 BATCH_SIZE = 20
@@ -49,7 +49,7 @@ async def claim_due_orders(context: Context, now: datetime) -> list[tuple[UUID, 
     result = await context.database.execute(
         update(Order)
         .where(Order.id.in_(due_order_ids))
-        .values(locked_until=now + GATEWAY_LEASE)
+        .values(locked_until=now + LEASE_DURATION)
         .returning(Order.id, Order.total_cents)
     )
     return [(row.id, row.total_cents) for row in result]
@@ -58,10 +58,11 @@ async def claim_due_orders(context: Context, now: datetime) -> list[tuple[UUID, 
 async def lock_unchanged_order(
     session: AsyncSession, order_id: UUID, total_cents: int
 ) -> Order | None:
-    """End the lease; return the order unless it ended or was repriced during the gateway call."""
+    """End the lease; return the order unless it has since ended, been repriced or postponed."""
     order = await lock_order(session, order_id)
     order.locked_until = None
-    return order if order.ended_at is None and order.total_cents == total_cents else None
+    is_still_due = order.ended_at is None and order.dispatch_at <= get_current_time()
+    return order if is_still_due and order.total_cents == total_cents else None
 
 
 async def record_decline(
@@ -72,8 +73,8 @@ async def record_decline(
             order.authorization_status = AuthorizationStatus.DECLINED
             order.authorization_checked_at = attempted_at
             add_timeline_event(session, order, TimelineEventKind.AUTHORIZATION_DECLINED)
-            announce_order_change(session, order)
-            message = AuthorizationDeclinedMessage(order=create_digest(order))
+            queue_order_events(session, order)
+            message = AuthorizationDeclinedMessage(order=create_snapshot(order))
             await notify_user(session, order.customer_id, message)
 
 
@@ -86,7 +87,7 @@ async def renew_authorization(context: Context, order_id: UUID, total_cents: int
     async with context.begin_transaction() as session:
         if order := await lock_unchanged_order(session, order_id, total_cents):
             order.authorization_status = AuthorizationStatus.VALID
-            announce_order_change(session, order)
+            queue_order_events(session, order)
             if not is_valid:
                 await adopt_authorization(session, order_id, payment_id)
                 add_timeline_event(session, order, TimelineEventKind.AUTHORIZATION_RENEWED)

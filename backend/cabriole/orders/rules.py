@@ -12,6 +12,11 @@ ACCEPT_TIMEOUT = timedelta(minutes=3)
 ABSENCE_DELAY = timedelta(minutes=5)
 CONTACT_RETENTION = timedelta(hours=1)
 MAX_CODE_ATTEMPTS = 5
+# These incidents describe one state and end with it. The others wait for support.
+STATE_BY_STEP_INCIDENT = {
+    IncidentKind.CUSTOMER_ABSENT: OrderState.ARRIVED,
+    IncidentKind.HANDOVER_FAILED: OrderState.IN_PROGRESS,
+}
 HANDOVER_TYPES = frozenset({OrderType.CHILD, OrderType.DELIVERY})
 
 
@@ -21,6 +26,11 @@ def calculate_dispatch_time(scheduled_at: datetime | None, now: datetime) -> dat
 
 def calculate_no_driver_time(dispatch_at: datetime, now: datetime) -> datetime:
     return max(now, dispatch_at) + NO_DRIVER_TIMEOUT
+
+
+def calculate_absence_time(arrived_at: datetime, scheduled_at: datetime | None) -> datetime:
+    """A driver who is early for a scheduled order starts waiting at the scheduled time."""
+    return max(arrived_at, scheduled_at or arrived_at) + ABSENCE_DELAY
 
 
 def calculate_cancellation_fee(

@@ -56,7 +56,7 @@ class RequiredCode(ApiModel):
     remaining_attempts: int
 
 
-class TripOutline(ApiModel):
+class TripBase(ApiModel):
     """What any party to an order may know of it."""
 
     type: OrderType
@@ -66,7 +66,7 @@ class TripOutline(ApiModel):
     tour_minutes: int | None
 
 
-class OrderOutline(TripOutline):
+class OrderBase(TripBase):
     id: UUID
     order_reference: str
     state: OrderState
@@ -75,7 +75,7 @@ class OrderOutline(TripOutline):
     total_cents: int
 
 
-class TripLoad(ApiModel):
+class TripDetails(ApiModel):
     passengers: int | None
     parcel_size: ParcelSize | None
     distance_m: int
@@ -101,13 +101,13 @@ class OrderProgress(ApiModel):
     ended_at: datetime | None
 
 
-class OrderSummary(OrderOutline):
+class OrderSummary(OrderBase):
     charged_cents: int | None
     pickup_code: str
     driver: OrderDriver | None
 
 
-class CustomerOrder(OrderSummary, TripLoad, TripContacts, OrderProgress):
+class CustomerOrder(OrderSummary, TripDetails, TripContacts, OrderProgress):
     city_id: UUID
     lines: list[PriceLine]
     quote_cents: int

@@ -19,7 +19,11 @@ from cabriole.orders.errors import (
     create_order_not_found_error,
 )
 from cabriole.orders.estimates import calculate_pace
-from cabriole.orders.incidents import is_awaiting_support, open_incident
+from cabriole.orders.incidents import (
+    is_awaiting_support,
+    open_incident,
+    restore_unresolved_incident,
+)
 from cabriole.orders.lifecycle import (
     Cause,
     cancel_order,
@@ -34,6 +38,7 @@ from cabriole.orders.models import Order
 from cabriole.orders.rules import HANDOVER_TYPES, get_required_code
 from cabriole.orders.schemas import IncidentReport, OrderStatus, StateChange
 from cabriole.orders.states import OrderState, Trigger
+from cabriole.orders.timeline import get_last_actor_id
 
 
 def reject_customer(user: Principal) -> None:
@@ -124,9 +129,13 @@ async def change_order_state(
     async with context.begin_transaction() as session:
         order = await lock_order(session, order_id)
         is_repeated = order.state is change.state
+        had_incident = order.incident_kind is not None
         if user.role in STAFF_ROLES:
             if not is_repeated:
                 await apply_support_step(session, order, change, user.id)
+            elif await get_last_actor_id(session, order) != user.id:
+                # Someone else made this step, perhaps on other terms, such as with the fee.
+                check_version(order.version, change.version)
         elif order.driver_id == user.id:
             if not is_repeated:
                 refusal = await apply_driver_step(session, order, change, user.id)
@@ -135,6 +144,8 @@ async def change_order_state(
             return OrderStatus(id=order.id, state=change.state, version=0)
         else:
             raise create_order_not_found_error(order_id)
+        if had_incident:
+            await restore_unresolved_incident(session, order)
     if refusal is not None:
         raise refusal
     return OrderStatus.model_validate(order)

@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cabriole.core.events import (
@@ -12,7 +13,7 @@ from cabriole.core.events import (
     get_user_topic,
     queue_event,
 )
-from cabriole.notifications.messages import OrderDigest
+from cabriole.notifications.messages import OrderSnapshot
 from cabriole.orders.enums import TimelineEventKind
 from cabriole.orders.models import Order, TimelineEvent
 
@@ -33,14 +34,14 @@ def add_timeline_event(
     queue_event(session, STAFF_TOPIC, OrderChangedEvent(order_id=order.id))
 
 
-def announce_shift_change(session: AsyncSession, driver_id: UUID | None) -> None:
+def queue_shift_event(session: AsyncSession, driver_id: UUID | None) -> None:
     if driver_id is not None:
         queue_event(session, get_user_topic(driver_id), ShiftChangedEvent())
 
 
-def announce_order_change(session: AsyncSession, order: Order) -> None:
+def queue_order_events(session: AsyncSession, order: Order) -> None:
     queue_event(session, get_user_topic(order.customer_id), OrderChangedEvent(order_id=order.id))
-    announce_shift_change(session, order.driver_id)
+    queue_shift_event(session, order.driver_id)
 
 
 def record_order_change(
@@ -49,8 +50,21 @@ def record_order_change(
     """Record a change that makes what an operator has on screen out of date."""
     order.version += 1
     add_timeline_event(session, order, kind, **details)
-    announce_order_change(session, order)
+    queue_order_events(session, order)
 
 
-def create_digest(order: Order) -> OrderDigest:
-    return OrderDigest.model_validate(order, from_attributes=True)
+async def get_last_actor_id(session: AsyncSession, order: Order) -> UUID | None:
+    """Return who moved the order to its current state."""
+    return await session.scalar(
+        select(TimelineEvent.actor_id)
+        .where(
+            TimelineEvent.order_id == order.id,
+            TimelineEvent.kind == TimelineEventKind.STATE_CHANGED,
+        )
+        .order_by(TimelineEvent.id.desc())
+        .limit(1)
+    )
+
+
+def create_snapshot(order: Order) -> OrderSnapshot:
+    return OrderSnapshot.model_validate(order, from_attributes=True)

@@ -5,7 +5,7 @@ from cabriole.core.context import Context
 from cabriole.core.errors import ForbiddenError
 from cabriole.orders.assignments import has_active_order, lock_driver
 from cabriole.orders.errors import DriverBusyError
-from cabriole.orders.timeline import announce_shift_change
+from cabriole.orders.timeline import queue_shift_event
 from cabriole.shifts.errors import PositionRequiredError
 from cabriole.shifts.schemas import DutyChange
 
@@ -25,4 +25,4 @@ async def set_duty(context: Context, driver_id: UUID, change: DutyChange) -> Non
         else:
             driver.last_lat = driver.last_lon = driver.last_fix_at = None
         driver.on_duty = change.on_duty
-        announce_shift_change(session, driver_id)
+        queue_shift_event(session, driver_id)

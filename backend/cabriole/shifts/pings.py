@@ -1,4 +1,4 @@
-"""The busiest route of the server: one statement and at most one publish for each ping."""
+"""The most frequently called route: one statement and at most one publish for each ping."""
 
 from datetime import timedelta
 from typing import Any

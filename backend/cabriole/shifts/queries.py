@@ -3,12 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Date, bindparam, cast, func, select
+from sqlalchemy import Date, and_, bindparam, cast, func, select
 
 from cabriole.adapters.coordinates import Coordinates
 from cabriole.core.clock import (
     PARIS_TIME_ZONE,
     get_current_time,
+    get_paris_date,
     get_paris_midnight,
     list_recent_days,
 )
@@ -19,22 +20,22 @@ from cabriole.drivers.models import Driver
 from cabriole.orders.columns import OrderRow, read_incident, read_order_values, read_required_code
 from cabriole.orders.estimates import estimate_travel_time
 from cabriole.orders.models import IS_OPEN, Order
-from cabriole.orders.rules import ABSENCE_DELAY, are_contacts_visible
+from cabriole.orders.rules import are_contacts_visible, calculate_absence_time
 from cabriole.orders.states import OrderState
 from cabriole.shifts.schemas import DayFigures, DriverOrder, Offer, Ping, Shift
 from cabriole.users.models import User
 
 IS_OWN_ORDER = Order.driver_id == bindparam("driver_id")
-SELECT_DRIVER = select(Driver).where(Driver.id == bindparam("driver_id"))
-SELECT_OFFER = select(Order).where(
+SELECT_ORDERS = select(
+    Order, User.first_name.label("customer_first_name"), User.phone.label("customer_phone")
+).join(User, User.id == Order.customer_id)
+IS_OFFERED = and_(
     Order.offered_driver_id == bindparam("driver_id"), Order.offer_expires_at > bindparam("now")
 )
-SELECT_OWN_ORDERS = (
-    select(Order, User.first_name.label("customer_first_name"), User.phone.label("customer_phone"))
-    .join(User, User.id == Order.customer_id)
-    .where(IS_OWN_ORDER)
+# One snapshot, so an offer that is being accepted appears either as the offer or as an order.
+SELECT_OFFER_AND_OPEN_ORDERS = SELECT_ORDERS.where(IS_OFFERED | (IS_OWN_ORDER & IS_OPEN)).order_by(
+    Order.service_at
 )
-SELECT_OPEN_ORDERS = SELECT_OWN_ORDERS.where(IS_OPEN).order_by(Order.service_at)
 SELECT_DAY_FIGURES = (
     select(
         cast(func.timezone(PARIS_TIME_ZONE.key, Order.ended_at), Date).label("date"),
@@ -44,6 +45,12 @@ SELECT_DAY_FIGURES = (
     )
     .where(IS_OWN_ORDER, Order.state == OrderState.COMPLETED, Order.ended_at >= bindparam("since"))
     .group_by("date")
+)
+DAY_FIGURES = SELECT_DAY_FIGURES.subquery()
+SELECT_DRIVER_WITH_FIGURES = (
+    select(Driver, DAY_FIGURES)
+    .outerjoin(DAY_FIGURES, DAY_FIGURES.c.date == bindparam("today"))
+    .where(Driver.id == bindparam("driver_id"))
 )
 
 
@@ -55,7 +62,9 @@ def read_driver_order(row: OrderRow, now: datetime) -> DriverOrder:
             **values,
             "contacts": values if are_contacts_visible(row.state, row.ended_at, now) else None,
             "required_code": read_required_code(row),
-            "absence_reportable_at": row.arrived_at + ABSENCE_DELAY if is_waiting else None,
+            "absence_reportable_at": (
+                calculate_absence_time(row.arrived_at, row.scheduled_at) if is_waiting else None
+            ),
             "incident": read_incident(row),
         }
     )
@@ -85,14 +94,19 @@ async def list_day_figures(context: Context, driver_id: UUID, day_count: int) ->
 
 async def get_shift(context: Context, driver_id: UUID) -> Shift:
     now = get_current_time()
-    parameters = {"driver_id": driver_id, "now": now}
-    driver = (await context.database.execute(SELECT_DRIVER, parameters)).one()
-    # The offer is read first: if it is accepted meanwhile, the next statement finds the order.
-    offer_row = (await context.database.execute(SELECT_OFFER, parameters)).one_or_none()
-    order_rows = await context.database.execute(SELECT_OPEN_ORDERS, parameters)
-    [today] = await list_day_figures(context, driver_id, day_count=1)
+    today = get_paris_date(now)
+    result = await context.database.execute(
+        SELECT_DRIVER_WITH_FIGURES,
+        {"driver_id": driver_id, "today": today, "since": get_paris_midnight(today)},
+    )
+    driver = result.one()
+    result = await context.database.execute(
+        SELECT_OFFER_AND_OPEN_ORDERS, {"driver_id": driver_id, "now": now}
+    )
+    rows = result.all()
 
-    orders = [read_driver_order(row, now) for row in order_rows]
+    offer_row = next((row for row in rows if row.driver_id != driver_id), None)
+    orders = [read_driver_order(row, now) for row in rows if row.driver_id == driver_id]
     active_order = next((order for order in orders if order.is_active), None)
     position = None
     if driver.last_fix_at is not None:
@@ -103,7 +117,7 @@ async def get_shift(context: Context, driver_id: UUID) -> Shift:
         city_id=driver.city_id,
         vehicle_label=driver.vehicle_label,
         position=position,
-        today=today,
+        today=DayFigures.model_validate(driver) if driver.date else DayFigures(date=today),
         offer=read_offer(offer_row, position) if offer_row and is_available else None,
         active_order=active_order,
         upcoming_orders=[order for order in orders if not order.is_active],
@@ -114,7 +128,7 @@ async def list_past_orders(
     context: Context, driver_id: UUID, cursor: str | None, limit: int
 ) -> Page[DriverOrder]:
     statement = paginate_statement(
-        SELECT_OWN_ORDERS.where(Order.ended_at.is_not(None)),
+        SELECT_ORDERS.where(IS_OWN_ORDER, Order.ended_at.is_not(None)),
         Order.ended_at,
         Order.id,
         cursor=cursor,

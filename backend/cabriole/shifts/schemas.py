@@ -4,12 +4,12 @@ from uuid import UUID
 from cabriole.core.schemas import ApiModel, Instant, Latitude, Longitude, Point
 from cabriole.orders.schemas import (
     Incident,
-    OrderOutline,
+    OrderBase,
     OrderProgress,
     RequiredCode,
+    TripBase,
     TripContacts,
-    TripLoad,
-    TripOutline,
+    TripDetails,
 )
 from cabriole.orders.states import OrderState
 
@@ -34,7 +34,7 @@ class PingReply(ApiModel):
     offer_expires_at: datetime | None
 
 
-class Offer(TripOutline, TripLoad):
+class Offer(TripBase, TripDetails):
     order_id: UUID
     total_cents: int
     approach_s: int | None
@@ -47,7 +47,7 @@ class DriverOrderContacts(TripContacts):
     customer_phone: str
 
 
-class DriverOrder(OrderOutline, TripLoad, OrderProgress):
+class DriverOrder(OrderBase, TripDetails, OrderProgress):
     # Null from an hour after completion, and once cancelled.
     contacts: DriverOrderContacts | None
     accept_by: datetime | None

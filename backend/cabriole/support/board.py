@@ -1,7 +1,7 @@
 """The order board's queues and search."""
 
 from contextlib import suppress
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import (
@@ -9,6 +9,7 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
+    exists,
     false,
     func,
     or_,
@@ -24,15 +25,18 @@ from cabriole.core.enums import OrderType
 from cabriole.core.pagination import EPOCH, SortKey, paginate_statement, split_page
 from cabriole.core.phones import parse_french_phone
 from cabriole.core.schemas import Page
+from cabriole.drivers.models import Driver
 from cabriole.orders.columns import read_order_values
 from cabriole.orders.enums import AuthorizationStatus, IncidentKind
 from cabriole.orders.models import IS_CONFIRMED, IS_OPEN, Order
-from cabriole.orders.queries import OUTLINE_COLUMNS
+from cabriole.orders.queries import BASE_COLUMNS
 from cabriole.orders.references import parse_reference
 from cabriole.orders.rules import MAX_CODE_ATTEMPTS
 from cabriole.orders.states import OrderState
 from cabriole.support.schemas import AttentionReason, BoardCounts, BoardOrder, BoardQueue
 from cabriole.users.models import User
+
+POSITION_LOSS_THRESHOLD = timedelta(minutes=5)
 
 CustomerUser = aliased(User)
 DriverUser = aliased(User)
@@ -47,6 +51,11 @@ HAS_LOCKED_CODE = or_(
     IS_PICKUP_CODE_PENDING & (Order.pickup_code_failure_count >= MAX_CODE_ATTEMPTS),
     Order.handover_code_failure_count >= MAX_CODE_ATTEMPTS,
 )
+SilentDriver = aliased(Driver)
+HAS_LOST_POSITION = Order.is_active & exists().where(
+    SilentDriver.id == Order.driver_id,
+    SilentDriver.last_fix_at + POSITION_LOSS_THRESHOLD < bindparam("now"),
+)
 ATTENTION_REASON = case(
     (HAS_FAILED_HANDOVER, AttentionReason.HANDOVER_FAILED.value),
     (HAS_INCIDENT, AttentionReason.INCIDENT.value),
@@ -56,9 +65,10 @@ ATTENTION_REASON = case(
         Order.authorization_status == AuthorizationStatus.DECLINED,
         AttentionReason.PAYMENT_DECLINED.value,
     ),
+    (HAS_LOST_POSITION, AttentionReason.POSITION_LOST.value),
     (IS_DUE & (Order.state == OrderState.REQUESTED), AttentionReason.UNASSIGNED.value),
 ).label("attention_reason")
-# A waiting child comes first, then drivers who are held up, then orders by the time they have left.
+# Failed child hand-overs sort first, then orders blocked in progress, then by `no_driver_at`.
 ATTENTION_TIME = case(
     (HAS_FAILED_HANDOVER, EPOCH),
     else_=func.coalesce(Order.incident_opened_at, Order.no_driver_at, Order.dispatch_at),
@@ -72,7 +82,7 @@ QUEUE_CONDITIONS = {
 }
 SELECT_BOARD_ORDERS = (
     select(
-        *OUTLINE_COLUMNS,
+        *BASE_COLUMNS,
         Order.city_id,
         Order.no_driver_at,
         ATTENTION_REASON,

@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cabriole.cities.service import get_city_area
 from cabriole.core.clock import get_current_time
 from cabriole.core.context import Context
 from cabriole.core.errors import ApiError, FieldErrorCode
@@ -14,24 +14,25 @@ from cabriole.notifications.messages import OrderChangedMessage
 from cabriole.notifications.service import notify_user
 from cabriole.orders.columns import OrderRow, flatten_priced_trip, read_order_values
 from cabriole.orders.enums import AuthorizationStatus, TimelineEventKind
-from cabriole.orders.errors import create_order_not_found_error
 from cabriole.orders.lifecycle import check_version, clear_offer, lock_order
-from cabriole.orders.models import IS_CONFIRMED, Order
+from cabriole.orders.models import Order
+from cabriole.orders.queries import get_order_row
+from cabriole.orders.references import generate_order_code
 from cabriole.orders.rules import calculate_dispatch_time, calculate_no_driver_time
 from cabriole.orders.states import OrderState
-from cabriole.orders.timeline import create_digest, record_order_change
+from cabriole.orders.timeline import create_snapshot, record_order_change
 from cabriole.payments.bills import abandon_authorization, adopt_authorization, authorize_bill
 from cabriole.pricing.schemas import DiscountTerms, TariffRates
 from cabriole.quotes.schemas import PricedTrip, Trip, TripRoute
 from cabriole.quotes.service import (
     create_outside_area_error,
-    get_trip_area,
     get_trip_route,
     price_trip,
 )
 from cabriole.quotes.validation import validate_trip
 from cabriole.support.errors import OrderNotEditableError, PriceChangedError
 from cabriole.support.schemas import EditPreview, OrderEdit
+from cabriole.tracking.links import revoke_handover_links
 
 LOCKED_FIELDS_BY_STATE: dict[OrderState, list[str]] = {
     OrderState.REQUESTED: [],
@@ -41,6 +42,7 @@ LOCKED_FIELDS_BY_STATE: dict[OrderState, list[str]] = {
     OrderState.IN_PROGRESS: ["scheduledAt", "pickup", "type"],
 }
 ROUTE_FIELDS = frozenset({"pickup", "dropoff", "tourMinutes"})
+RECEIVER_FIELDS = frozenset({"meetContactPhone", "recipientPhone"})
 AREA_FIELDS = frozenset({"pickup", "dropoff", "type"})
 
 
@@ -55,10 +57,7 @@ def list_locked_fields(state: OrderState) -> list[str]:
 
 
 async def get_editable_order(context: Context, order_id: UUID) -> OrderRow:
-    result = await context.database.execute(select(Order).where(Order.id == order_id, IS_CONFIRMED))
-    order = result.one_or_none()
-    if order is None:
-        raise create_order_not_found_error(order_id)
+    order = await get_order_row(context, order_id)
     if order.ended_at is not None:
         raise OrderNotEditableError(f"An order in state {order.state} cannot be edited")
     return order
@@ -80,9 +79,10 @@ async def revise_trip(context: Context, order: OrderRow, new_trip: Trip) -> Revi
 
     rates = TariffRates.model_validate(order.rates)
     if AREA_FIELDS.intersection(changed_fields):
-        area = await get_trip_area(context, trip)
-        if area.city_id != order.city_id:
-            raise create_outside_area_error("pickup")
+        area = await get_city_area(context, order.city_id, trip.type)
+        for name, place in (("pickup", trip.pickup), ("dropoff", trip.dropoff)):
+            if name in changed_fields and place and not area.contains_point(place.coordinates):
+                raise create_outside_area_error(name)
         if "type" in changed_fields:
             rates = area.rates
     if ROUTE_FIELDS.intersection(changed_fields):
@@ -119,6 +119,11 @@ async def apply_revision(
         reschedule_order(order)
     if ROUTE_FIELDS.intersection(revision.changed_fields):
         order.approach_geometry = order.pace_s_per_m = None
+    if RECEIVER_FIELDS.intersection(revision.changed_fields):
+        # The previous receiver may know the code, or hold a link that shows it.
+        order.handover_code = generate_order_code()
+        order.handover_code_failure_count = 0
+        await revoke_handover_links(session, order.id)
     # The driver who holds an offer was shown the previous trip.
     clear_offer(session, order)
     record_order_change(
@@ -128,7 +133,7 @@ async def apply_revision(
         actor_id=operator_id,
         changed_fields=revision.changed_fields,
     )
-    await notify_user(session, order.customer_id, OrderChangedMessage(order=create_digest(order)))
+    await notify_user(session, order.customer_id, OrderChangedMessage(order=create_snapshot(order)))
 
 
 async def edit_order(context: Context, operator_id: UUID, order_id: UUID, edit: OrderEdit) -> None:

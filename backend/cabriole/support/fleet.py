@@ -12,9 +12,9 @@ from cabriole.core.context import Context
 from cabriole.drivers.models import Driver
 from cabriole.drivers.positions import rank_by_distance
 from cabriole.orders.assignments import IS_DRIVER_AVAILABLE
-from cabriole.orders.errors import create_order_not_found_error
 from cabriole.orders.estimates import estimate_travel_time
-from cabriole.orders.models import IS_CONFIRMED, Order
+from cabriole.orders.models import Order
+from cabriole.orders.queries import get_order_row
 from cabriole.support.schemas import DriverCandidate, FleetDriver
 from cabriole.users.models import User
 
@@ -71,10 +71,7 @@ async def get_travel_times(
 
 async def list_driver_candidates(context: Context, order_id: UUID) -> list[DriverCandidate]:
     """Return the drivers who can be assigned, by travel time, those without a position last."""
-    result = await context.database.execute(select(Order).where(Order.id == order_id, IS_CONFIRMED))
-    order = result.one_or_none()
-    if order is None:
-        raise create_order_not_found_error(order_id)
+    order = await get_order_row(context, order_id)
     pickup = Coordinates(order.pickup_lat, order.pickup_lon)
     statement = SELECT_DRIVERS.where(
         Driver.city_id == order.city_id, Driver.id.is_distinct_from(order.driver_id)

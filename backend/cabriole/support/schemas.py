@@ -8,7 +8,7 @@ from cabriole.orders.enums import IncidentKind, TimelineEventKind
 from cabriole.orders.schemas import (
     CustomerOrder,
     Incident,
-    OrderOutline,
+    OrderBase,
     RequiredCode,
     Version,
 )
@@ -29,6 +29,7 @@ class AttentionReason(StrEnum):
     INCIDENT = "incident"
     CODE_LOCKED = "code_locked"
     PAYMENT_DECLINED = "payment_declined"
+    POSITION_LOST = "position_lost"
     UNASSIGNED = "unassigned"
 
 
@@ -38,7 +39,7 @@ class BoardCounts(ApiModel):
     upcoming: int
 
 
-class BoardOrder(OrderOutline):
+class BoardOrder(OrderBase):
     city_id: UUID
     customer_name: str
     driver_first_name: str | None
@@ -58,12 +59,13 @@ class TimelineEntry(ApiModel):
     id: int
     kind: TimelineEventKind
     state: OrderState
+    # The order's total after the event, or the amount of a refund or write-off.
     total_cents: int
     actor_name: str | None
     actor_role: Role | None
-    driver_first_name: str | None
-    incident_kind: IncidentKind | None
-    changed_fields: list[str] | None
+    driver_first_name: str | None = None
+    incident_kind: IncidentKind | None = None
+    changed_fields: list[str] | None = None
     reason: str | None
     at: datetime
 

@@ -1,13 +1,13 @@
 """Tracking links, for someone who waits for an order and has no account."""
 
 from datetime import datetime
-from hashlib import sha256
 from secrets import token_urlsafe
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cabriole.auth.sessions import digest_token
 from cabriole.core.clock import get_current_time
 from cabriole.core.context import Context
 from cabriole.orders.columns import read_handover_code, read_order_values
@@ -37,10 +37,6 @@ SELECT_SHARED_ORDER = (
 )
 
 
-def digest_link_token(token: str) -> bytes:
-    return sha256(token.encode()).digest()
-
-
 def is_trackable(state: OrderState, ended_at: datetime | None, now: datetime) -> bool:
     return ended_at is None or are_contacts_visible(state, ended_at, now)
 
@@ -68,7 +64,7 @@ async def create_tracking_link(
             raise TooManyTrackingLinksError(f"An order has at most {MAX_LINKS_PER_ORDER} links")
         session.add(
             TrackingLink(
-                token_digest=digest_link_token(token),
+                token_digest=digest_token(token),
                 order_id=order_id,
                 includes_handover_code=request.includes_handover_code,
             )
@@ -95,9 +91,17 @@ async def revoke_tracking_links(context: Context, customer_id: UUID, order_id: U
         await session.execute(delete(TrackingLink).where(TrackingLink.order_id == order_id))
 
 
+async def revoke_handover_links(session: AsyncSession, order_id: UUID) -> None:
+    await session.execute(
+        delete(TrackingLink).where(
+            TrackingLink.order_id == order_id, TrackingLink.includes_handover_code
+        )
+    )
+
+
 async def get_shared_order(context: Context, token: str) -> SharedOrder:
     result = await context.database.execute(
-        SELECT_SHARED_ORDER, {"token_digest": digest_link_token(token)}
+        SELECT_SHARED_ORDER, {"token_digest": digest_token(token)}
     )
     row = result.one_or_none()
     now = get_current_time()

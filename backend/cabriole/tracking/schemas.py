@@ -2,7 +2,7 @@ from datetime import datetime
 
 from cabriole.core.events import DriverPosition
 from cabriole.core.schemas import ApiModel, Point
-from cabriole.orders.schemas import OrderProgress, TripOutline
+from cabriole.orders.schemas import OrderProgress, TripBase
 from cabriole.orders.states import OrderState
 
 
@@ -29,7 +29,7 @@ class SharedDriver(ApiModel):
     vehicle_label: str
 
 
-class SharedOrder(TripOutline, OrderProgress):
+class SharedOrder(TripBase, OrderProgress):
     """What the holder of a tracking link sees."""
 
     state: OrderState

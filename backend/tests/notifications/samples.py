@@ -4,7 +4,7 @@ from cabriole.core.enums import HandoverMethod, OrderType, Role
 from cabriole.notifications import messages
 
 INSTANT = datetime(2027, 3, 29, 6, 0, tzinfo=UTC)
-RIDE = messages.OrderDigest(
+RIDE = messages.OrderSnapshot(
     order_reference="K7M-4QD",
     type=OrderType.RIDE,
     pickup_address="12 place Bellecour, 69002 Lyon",

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.scenarios import read_body, read_error
+from tests.scenarios import format_time_from_now, read_body, read_error, start_duty
 
 
 @pytest.mark.parametrize("state", ["requested", "assigned"])
@@ -112,3 +112,47 @@ async def test_resolving_needs_an_open_incident(create_scenario):
     scenario = await create_scenario("in_progress")
 
     assert read_error(await scenario.resolve_incident("cancel")) == (409, "incident_not_allowed")
+
+
+async def test_absence_counts_from_the_scheduled_time(create_scenario, advance_clock):
+    scenario = await create_scenario("arrived", scheduledAt=format_time_from_now(minutes=29))
+    advance_clock(minutes=33)
+
+    response = await scenario.report_incident("customer_absent")
+
+    assert read_error(response) == (409, "absence_too_early")
+
+
+@pytest.mark.parametrize(("is_same_operator", "expected_status"), [(True, 200), (False, 409)])
+async def test_only_its_author_can_repeat_a_cancellation(
+    create_scenario, create_account, is_same_operator, expected_status
+):
+    scenario = await create_scenario("driver_en_route")
+    version = (await scenario.get_support_order())["version"]
+    read_body(await scenario.cancel_order(version=version))
+    if not is_same_operator:
+        scenario.support = await create_account("support")
+
+    assert (await scenario.cancel_order(version=version)).status_code == expected_status
+
+
+async def test_reassignment_resolves_the_previous_drivers_incident(create_scenario, create_account):
+    scenario = await create_scenario("driver_en_route")
+    await scenario.report_incident("vehicle_problem")
+    replacement = await create_account("driver")
+    await start_duty(replacement)
+
+    assert read_body(await scenario.assign_driver(replacement))["incident"] is None
+
+
+@pytest.mark.parametrize(
+    "kinds", [("accident", "handover_failed"), ("handover_failed", "accident")]
+)
+async def test_accident_stays_open_after_a_failed_handover(create_scenario, kinds):
+    scenario = await create_scenario("in_progress", type="child")
+    for kind in kinds:
+        read_body(await scenario.report_incident(kind))
+
+    await scenario.change_state(scenario.support, "completed", reason="The mother confirmed")
+
+    assert (await scenario.get_support_order())["incident"]["kind"] == "accident"

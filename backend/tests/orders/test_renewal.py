@@ -99,3 +99,23 @@ async def test_renewal_resumes_ten_seconds_after_a_gateway_outage(
     await run_timers()
 
     assert (await scenario.get_shift())["offer"]["orderId"] == scenario.id
+
+
+async def test_postponement_during_a_renewal_is_checked_again(
+    create_scenario, advance_clock, run_jobs, gateway, monkeypatch
+):
+    scenario = await create_scenario(scheduledAt=format_time_from_now(hours=167))
+    advance_clock(hours=167, minutes=-29)
+    authorize_payment = gateway.authorize_payment
+
+    async def postpone_then_authorize(*arguments):
+        monkeypatch.undo()
+        await scenario.edit_order(scheduledAt=format_time_from_now(hours=167))
+        return await authorize_payment(*arguments)
+
+    monkeypatch.setattr(gateway, "authorize_payment", postpone_then_authorize)
+    await run_jobs(renew_authorizations)
+    advance_clock(hours=167, minutes=-29)
+    await run_jobs(renew_authorizations)
+
+    assert len(gateway.list_payments()) == 3

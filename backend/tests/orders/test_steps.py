@@ -94,3 +94,24 @@ async def test_accepting_stores_the_route_to_the_pickup(create_scenario):
     scenario = await create_scenario("driver_en_route")
 
     assert (await scenario.get_order())["approachGeometry"] is not None
+
+
+@pytest.mark.parametrize(
+    ("state", "target"),
+    [
+        ("requested", "in_progress"),
+        ("requested", "no_driver"),
+        ("requested", "assigned"),
+        ("assigned", "driver_en_route"),
+        ("driver_en_route", "arrived"),
+        ("arrived", "completed"),
+        ("in_progress", "requested"),
+        ("completed", "quoted"),
+    ],
+)
+async def test_support_cannot_leave_the_transition_table(create_scenario, state, target):
+    scenario = await create_scenario(state)
+
+    response = await scenario.change_state(scenario.support, target, reason="Asked by phone")
+
+    assert read_error(response) == (409, "invalid_transition")

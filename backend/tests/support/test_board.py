@@ -87,3 +87,13 @@ async def test_other_text_matches_nothing(create_scenario, text):
     scenario = await create_scenario()
 
     assert await list_order_ids(scenario.support, search=text) == []
+
+
+@pytest.mark.parametrize(("minutes", "expected_reason"), [(4, None), (6, "position_lost")])
+async def test_silent_driver_needs_attention_after_five_minutes(
+    create_scenario, advance_clock, minutes, expected_reason
+):
+    scenario = await create_scenario("driver_en_route")
+    advance_clock(minutes=minutes)
+
+    assert (await scenario.get_support_order())["attentionReason"] == expected_reason

@@ -1,9 +1,10 @@
 import pytest
 from sqlalchemy import update
 
-from cabriole.cities.models import Tariff
+from cabriole.cities.models import City, Tariff
 from cabriole.support import edits
 from dev.gateway.fake import Fault
+from dev.geo.addresses import OUTSIDE_PLACE
 from tests.scenarios import (
     FARTHER_DROPOFF,
     NEARER_DROPOFF,
@@ -162,3 +163,18 @@ async def test_edit_is_emailed(create_scenario, list_email_kinds):
     await scenario.edit_order(dropoff=NEARER_DROPOFF)
 
     assert "order_changed" in await list_email_kinds()
+
+
+async def test_order_of_a_paused_city_can_be_edited(create_scenario, context):
+    scenario = await create_scenario("in_progress")
+    await context.database.execute(update(City).values(active=False))
+
+    assert read_body(await scenario.edit_order(dropoff=NEARER_DROPOFF))["dropoff"] == NEARER_DROPOFF
+
+
+async def test_new_dropoff_must_be_in_the_orders_city(create_scenario):
+    scenario = await create_scenario()
+
+    response = await scenario.preview_edit(dropoff=OUTSIDE_PLACE.model_dump())
+
+    assert response.json()["fields"] == {"dropoff": "outside_service_area"}

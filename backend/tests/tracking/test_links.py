@@ -110,3 +110,12 @@ async def test_links_per_order_are_limited(create_scenario):
         await post_link(scenario)
 
     assert read_error(await post_link(scenario)) == (409, "too_many_tracking_links")
+
+
+async def test_link_with_the_code_ends_when_the_meet_contact_is_replaced(create_scenario, client):
+    scenario = await create_scenario("assigned", type="child")
+    path = await create_link_path(scenario, includesHandoverCode=True)
+
+    read_body(await scenario.edit_order(type="child", meetContactPhone="+33465710002"))
+
+    assert read_error(await client.get(path)) == LINK_ENDED

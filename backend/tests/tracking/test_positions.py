@@ -95,3 +95,12 @@ async def test_busy_driver_gives_no_arrival_time(create_scenario):
     scenario = await create_scenario("driver_en_route")
 
     assert await get_nearby_vehicles(scenario.customer) == {"vehicles": [], "etaS": None}
+
+
+async def test_suspension_erases_the_position(create_account):
+    driver, admin = await create_account("driver"), await create_account("admin")
+    await start_duty(driver)
+
+    read_body(await admin.client.post(f"/admin/staff/{driver.id}/suspend"))
+
+    assert (await admin.client.get(f"/drivers/{driver.id}/position")).status_code == 404
