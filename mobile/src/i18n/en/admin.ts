@@ -48,7 +48,7 @@ export const admin: typeof french = {
     email: 'Email',
     phone: 'Phone',
     vehicle: 'Vehicle',
-    vehicleHint: 'Customers see it: “Cyclo 12”.',
+    vehicleHint: 'Customers see this name.',
     role: 'Role',
     language: 'Language of emails',
     you: '{{name}} (you)',

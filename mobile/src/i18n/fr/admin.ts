@@ -49,7 +49,7 @@ export const admin = {
     email: 'E-mail',
     phone: 'Téléphone',
     vehicle: 'Véhicule',
-    vehicleHint: 'Vu par les clients : « Cyclo 12 ».',
+    vehicleHint: 'Ce nom est affiché aux clients.',
     role: 'Rôle',
     language: 'Langue des e-mails',
     you: '{{name}} (vous)',

@@ -14,7 +14,7 @@ const PLOT_TOP = spacing.sm;
 const PLOT_BOTTOM = HEIGHT - spacing.xxl;
 /** Upper estimate, at the caption's font size. */
 const CHARACTER_WIDTH = 8;
-const DATE_LABEL_WIDTH = 72;
+const DATE_LABEL_SPACING = 88;
 const MAX_BAR_WIDTH = 36;
 
 interface DailyChartProps {
@@ -43,7 +43,8 @@ export function DailyChart({
   const plotLeft = tickLength * CHARACTER_WIDTH + spacing.sm;
   const columnWidth = (width - plotLeft) / days.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.7);
-  const labelInterval = Math.ceil(DATE_LABEL_WIDTH / columnWidth);
+  // Independent of `plotLeft`, so that charts of equal width label the same days.
+  const labelInterval = Math.ceil((days.length * DATE_LABEL_SPACING) / width);
   const labelProps = {
     fill: colors.textSecondary,
     fontFamily: fontFamilies.regular,

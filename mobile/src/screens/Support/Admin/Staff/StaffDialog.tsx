@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { getErrorMessage } from '@/api/errors';
 import { inviteStaffMember, type StaffMember, updateStaffMember } from '@/api/generated';
 import { listStaffCitiesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { FormPhoneField, FormTextField } from '@/components/FormField';
@@ -35,7 +36,7 @@ interface StaffDialogProps {
 export function StaffDialog({ kind, member: initialMember, onClose }: StaffDialogProps) {
   const { t } = useTranslation(['admin', 'common']);
   const [member, setMember] = useState(initialMember);
-  const { data: cities = [] } = useQuery({
+  const { data: cities = [], error: citiesError } = useQuery({
     ...listStaffCitiesOptions(),
     enabled: kind === 'driver',
   });
@@ -100,6 +101,7 @@ export function StaffDialog({ kind, member: initialMember, onClose }: StaffDialo
             control={control}
             name="cityId"
             label={t('city')}
+            hint={citiesError ? getErrorMessage(citiesError) : undefined}
             options={[
               { value: '', label: t('common:dateTime.placeholder') },
               ...cities.map(({ id, name }) => ({ value: id, label: name })),

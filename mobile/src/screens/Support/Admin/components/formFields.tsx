@@ -8,6 +8,7 @@ import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
+import { formatDate, formatRelativeDateTime } from '@/utils/dates';
 
 import { Select } from '../../components/Select';
 
@@ -52,6 +53,8 @@ export function FormDateField<Values extends FieldValues, Output>({
     <DateTimeField
       value={value}
       onChange={onChange}
+      // The input orders day and month by the browser's locale, which may not be the app's.
+      hint={props.mode === 'date' ? formatDate(value) : formatRelativeDateTime(value)}
       error={error && translateFieldError(error.message)}
       {...props}
     />
