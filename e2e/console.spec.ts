@@ -56,6 +56,17 @@ test('charges the total that was shown for a new address', async ({ orders, open
   expect(scenario.order.chargedCents).not.toBe(1110);
 });
 
+test('replaces an address that is clicked, then typed over', async ({ orders, openConsole }) => {
+  const operator = await openConsole(await orders.createOrder());
+  const dropoffField = operator.dialog.getByRole('textbox', { name: 'Drop-off' });
+
+  await operator.getButton('common:actions.edit').click();
+  await dropoffField.click();
+  await operator.page.keyboard.type('part dieu');
+
+  await expect(dropoffField).toHaveValue('part dieu');
+});
+
 test('changes the time', async ({ orders, openConsole }) => {
   const operator = await openConsole(await orders.createOrder());
   const day = new Date(Date.now() + 48 * 3_600_000).toISOString().slice(0, 10);

@@ -50,7 +50,6 @@ export function OrderSearch({
       label={t('board.search')}
       value={text}
       maxLength={MAX_SEARCH_LENGTH}
-      selectTextOnFocus
       trailing={<KeyHint keyName="/" />}
       onChangeText={onChangeText}
       onSubmitEditing={() => text.trim() && firstMatch.mutate(text.trim())}

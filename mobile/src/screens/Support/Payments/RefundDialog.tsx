@@ -14,6 +14,7 @@ import { formatCents, formatEuroInput, parseEuros } from '@/utils/money';
 
 import { ActionDialog } from '../components/ActionDialog';
 import { reasonSchema } from '../components/ReasonDialog';
+import { selectAllText } from '../components/selectAllText';
 import { refreshOrder } from '../liveQueries';
 
 const MAX_AMOUNT_LENGTH = 12;
@@ -81,7 +82,7 @@ export function RefundDialog({ payments, onClose }: RefundDialogProps) {
         maxLength={MAX_AMOUNT_LENGTH}
         autoComplete="off"
         autoFocus
-        selectTextOnFocus
+        onFocus={selectAllText}
         blurOnSubmit={false}
         onSubmitEditing={() => form.setFocus('reason')}
       />

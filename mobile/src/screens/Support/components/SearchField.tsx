@@ -6,6 +6,8 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { createStyles, fontFamilies, radius, sizes, spacing, typography, useTheme } from '@/theme';
 
+import { selectAllText } from './selectAllText';
+
 interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** Accessible name and placeholder. */
   label: string;
@@ -31,7 +33,10 @@ export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
         placeholderTextColor={colors.textSecondary}
         autoComplete="off"
         autoCorrect={false}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          selectAllText(event);
+        }}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
         {...props}

@@ -11,6 +11,8 @@ import { AddressResults } from '@/screens/Customer/Addresses/AddressResults';
 import { MAX_QUERY_LENGTH, useAddressSearch } from '@/screens/Customer/Addresses/useAddressSearch';
 import type { AddressField } from '@/stores/orderDraft';
 
+import { selectAllText } from '../../components/selectAllText';
+
 interface EditAddressFieldProps {
   control: TripControl;
   name: AddressField;
@@ -69,7 +71,7 @@ export function EditAddressField({
         maxLength={MAX_QUERY_LENGTH}
         autoComplete="off"
         autoFocus={name === 'pickup'}
-        selectTextOnFocus
+        onFocus={selectAllText}
         blurOnSubmit={false}
         onChangeText={(text) => {
           setTypedText(text);

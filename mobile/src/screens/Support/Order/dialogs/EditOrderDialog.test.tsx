@@ -67,6 +67,18 @@ it('asks for the fields of a new type', async () => {
   expect(await screen.findAllByText('This field is required.')).toHaveLength(2);
 });
 
+it('keeps the price when a phone is reformatted on blur', async () => {
+  await openEditDialog();
+  fireEvent.press(screen.getByRole('radio', { name: 'Delivery' }));
+  fillFields({ Name: 'Nadia Roux', Phone: '04.65.71.01.02' });
+  await screen.findByRole('button', { name: 'Save at €12.50' });
+
+  fireEvent(screen.getByLabelText('Phone'), 'blur');
+
+  await screen.findByDisplayValue('04 65 71 01 02');
+  expect(screen.getByRole('button', { name: 'Save at €12.50' })).toBeEnabled();
+});
+
 it('disables the fields that the state locks', async () => {
   await openEditDialog(
     buildSupportOrder({ state: 'in_progress', lockedFields: ['scheduledAt', 'pickup', 'type'] }),

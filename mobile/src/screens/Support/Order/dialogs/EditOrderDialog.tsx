@@ -11,7 +11,7 @@ import { NoteField, TripFields } from '@/components/order/TripFields';
 import { createTripSchema, useTripForm } from '@/components/order/tripSchema';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useSubmit } from '@/hooks/useSubmit';
-import { type AddressField, buildQuoteRequest, type OrderDraft } from '@/stores/orderDraft';
+import { type AddressField, type OrderDraft } from '@/stores/orderDraft';
 import { spacing } from '@/theme';
 import { formatCents } from '@/utils/money';
 
@@ -19,7 +19,7 @@ import { ActionDialog } from '../../components/ActionDialog';
 import type { OrderDialogProps } from '../orderAction';
 import { ConflictNotice } from './ConflictNotice';
 import { EditAddressField } from './EditAddressField';
-import { createEditDraft, isSameJson, rebaseDraft } from './editDraft';
+import { buildTrip, createEditDraft, isSameJson, rebaseDraft } from './editDraft';
 import { EditPrice } from './EditPrice';
 import { useBaseOrder } from './useBaseOrder';
 import { useEditPreview } from './useEditPreview';
@@ -35,9 +35,9 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
   const draft = useWatch({ control }) as OrderDraft;
   const typeField = useController({ control, name: 'type' }).field;
 
-  const isChanged = !isSameJson(buildQuoteRequest(draft), buildQuoteRequest(baseDraft));
+  const isChanged = !isSameJson(buildTrip(draft), buildTrip(baseDraft));
   const isValid = createTripSchema(scheduledAt).safeParse(draft).success;
-  const trip = isChanged && isValid && !hasConflict ? buildQuoteRequest(draft) : null;
+  const trip = isChanged && isValid && !hasConflict ? buildTrip(draft) : null;
   const preview = useEditPreview(baseOrder, trip);
   const totalCents = preview.data?.totalCents;
   // An invalid form stays submittable, since submitting it is what shows its errors.

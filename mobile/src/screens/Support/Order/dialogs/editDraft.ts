@@ -1,8 +1,21 @@
-import type { SupportOrder } from '@/api/generated';
-import { copyOrder, type OrderDraft } from '@/stores/orderDraft';
+import type { SupportOrder, Trip } from '@/api/generated';
+import { buildQuoteRequest, copyOrder, type OrderDraft } from '@/stores/orderDraft';
+import { formatPhone } from '@/utils/phone';
 
 export function createEditDraft(order: SupportOrder): OrderDraft {
   return { ...copyOrder(order), scheduledAt: order.scheduledAt };
+}
+
+/**
+ * Formats the phones as their fields do on blur. Otherwise the blur caused by pressing Save would
+ * change the trip, discard its price and disable the button in the middle of the press.
+ */
+export function buildTrip(draft: OrderDraft): Trip | null {
+  return buildQuoteRequest({
+    ...draft,
+    meetContactPhone: formatPhone(draft.meetContactPhone),
+    recipientPhone: formatPhone(draft.recipientPhone),
+  });
 }
 
 export function isSameJson(first: unknown, second: unknown): boolean {

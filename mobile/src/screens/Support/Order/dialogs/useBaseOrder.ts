@@ -8,9 +8,9 @@ import { showToast } from '@/components/Toast';
 
 import { refreshOrder } from '../../liveQueries';
 
-function isNewerVersionCached({ id, version }: SupportOrder): boolean {
-  const queryKey = getSupportOrderQueryKey({ path: { order_id: id } });
-  return (queryClient.getQueryData<SupportOrder>(queryKey)?.version ?? version) > version;
+function getCachedOrder(order: SupportOrder): SupportOrder {
+  const queryKey = getSupportOrderQueryKey({ path: { order_id: order.id } });
+  return queryClient.getQueryData<SupportOrder>(queryKey) ?? order;
 }
 
 /**
@@ -18,7 +18,8 @@ function isNewerVersionCached({ id, version }: SupportOrder): boolean {
  * advances to `currentOrder` only through `acceptCurrentOrder`, on the operator's own press.
  */
 export function useBaseOrder(currentOrder: SupportOrder, onSaved: () => void) {
-  const [baseOrder, setBaseOrder] = useState(currentOrder);
+  // When one dialog's save opens the next, the cache is a render ahead of `currentOrder`.
+  const [baseOrder, setBaseOrder] = useState(() => getCachedOrder(currentOrder));
   const [isSaving, setIsSaving] = useState(false);
 
   async function saveChange(sendRequest: () => Promise<unknown>, successMessage: string) {
@@ -29,7 +30,8 @@ export function useBaseOrder(currentOrder: SupportOrder, onSaved: () => void) {
       setIsSaving(false);
       // With the current order fetched, `ConflictNotice` reports a conflict in full.
       const isReported =
-        getErrorCode(error) === 'version_conflict' && isNewerVersionCached(baseOrder);
+        getErrorCode(error) === 'version_conflict' &&
+        getCachedOrder(baseOrder).version > baseOrder.version;
       if (isReported) return;
       throw error;
     }
