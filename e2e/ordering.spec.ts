@@ -144,7 +144,7 @@ test('books a tour in Paris time from a device in New York', async ({ api, openW
   await expect(page.getByTestId('tracking-scheduled')).toContainText(', 08:00');
   const [order] = (await api.get<OrderPage>(customer, '/orders')).items;
   expect(
-    new Date(order.scheduledAt!).toLocaleTimeString('en-GB', { timeZone: 'Europe/Paris' }),
+    new Date(order!.scheduledAt!).toLocaleTimeString('en-GB', { timeZone: 'Europe/Paris' }),
   ).toBe('08:00:00');
 });
 

@@ -50,12 +50,12 @@ test('escorts a child with the parent, the driver and a signed-out meet contact'
   const driverApp = await test.step('the driver collects the child', async () => {
     const { items } = await api.get<{ items: { id: string }[] }>(parent, '/orders');
     await orders.startDuty(driver);
-    await api.post(support, `/support/orders/${items[0].id}/assign`, { driverId: driver.id });
+    await api.post(support, `/support/orders/${items[0]!.id}/assign`, { driverId: driver.id });
     const app = new DriverPage(await openWindow(driver, { position: getNearbyPoint(PICKUP) }), t);
     await app.acceptOrder();
     await app.markArrived();
     await expect(parentPage.getByTestId('tracking-arrived')).toBeVisible();
-    await app.pressStep('arrived');
+    await app.pressStep('in_progress');
     await app.enterCode('pickup', await readCode(parentPage, 'pickup-code'));
     return app;
   });
@@ -69,7 +69,7 @@ test('escorts a child with the parent, the driver and a signed-out meet contact'
   });
 
   await test.step('the meet contact’s code completes the order', async () => {
-    await driverApp.pressStep('in_progress');
+    await driverApp.pressStep('completed');
     await driverApp.enterCode('handover', await readCode(contactPage, 'handover-code'));
     await expect(parentPage.getByRole('heading', { name: 'Léa has arrived' })).toBeVisible();
     await expect(parentPage.getByText('The driver checked the hand-over code.')).toBeVisible();

@@ -5,6 +5,7 @@ import { PedicabGlyph } from '@/components/artwork/PedicabGlyph';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 import { callPhone } from '@/utils/callPhone';
 import { formatPhone } from '@/utils/phone';
@@ -17,12 +18,15 @@ interface DriverCardProps {
 export function DriverCard({ driver: { firstName, vehicleLabel, phone } }: DriverCardProps) {
   const { t } = useTranslation('tracking');
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <Card style={styles.card} testID="driver-card">
-      <View style={styles.avatar}>
-        <PedicabGlyph size={32} color="accent" />
-      </View>
-      <View accessible style={styles.texts}>
+      {!isSmallScreen && (
+        <View style={styles.avatar}>
+          <PedicabGlyph size={32} color="accent" />
+        </View>
+      )}
+      <View accessible style={[styles.texts, isSmallScreen && styles.indented]}>
         <Text weight="semibold">{phone ? `${firstName} · ${vehicleLabel}` : firstName}</Text>
         <Text variant="label" color="textSecondary">
           {phone ? formatPhone(phone) : vehicleLabel}
@@ -51,4 +55,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accentSurface,
   },
   texts: { flex: 1 },
+  indented: { paddingLeft: spacing.xs },
 }));

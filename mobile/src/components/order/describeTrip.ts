@@ -1,6 +1,7 @@
 import type { ParcelSize } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { formatDistance, formatDuration } from '@/utils/format';
+import { NO_BREAK_SPACE } from '@/utils/locale';
 
 interface TripFigures {
   distanceM?: number;
@@ -21,5 +22,6 @@ export function describeTrip(trip: TripFigures): string {
     parcelSize && i18n.t('ordering:trip.parcel', { size: parcelSize }),
   ]
     .filter(Boolean)
+    .map((figure) => String(figure).replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }

@@ -5,7 +5,9 @@ import { MapView } from '@/components/map';
 import { getOrderStage } from '@/components/order/orderStage';
 import { DriverMarker } from '@/components/order/positionParts';
 import { getLegCamera, TripMapContent } from '@/components/order/TripMapContent';
+import { RouteCard } from '@/components/RouteCard';
 import { MapScreen, Sheet } from '@/components/sheet';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { createStyles, spacing } from '@/theme';
 
 import { BrandMark } from './BrandMark';
@@ -18,10 +20,12 @@ const MIN_PANEL_LAYOUT_WIDTH = 2 * PANEL_WIDTH;
 export function SharedOrderMap({ order }: { order: SharedOrder }) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const isSmallScreen = useIsSmallScreen();
   const { driver, position } = order;
   const stage = getOrderStage(order, order.scheduledAt !== null && !order.isActive);
   const cameraProps = { camera: getLegCamera(order, position), cameraKey: stage };
   const status = <SharedOrderStatus order={order} stage={stage} />;
+  const routeCard = <RouteCard pickup={order.pickup.address} dropoff={order.dropoff?.address} />;
   const mapContent = (
     <>
       <TripMapContent leg={order} isSearching={stage === 'requested'} />
@@ -38,7 +42,10 @@ export function SharedOrderMap({ order }: { order: SharedOrder }) {
         topLeft={<BrandMark isFloating />}
         showsRecenterButton
       >
-        <Sheet>{status}</Sheet>
+        <Sheet details={isSmallScreen && routeCard}>
+          {status}
+          {!isSmallScreen && routeCard}
+        </Sheet>
       </MapScreen>
     );
   }
@@ -47,6 +54,7 @@ export function SharedOrderMap({ order }: { order: SharedOrder }) {
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
         <BrandMark />
         {status}
+        {routeCard}
       </ScrollView>
       <MapView {...cameraProps}>{mapContent}</MapView>
     </View>

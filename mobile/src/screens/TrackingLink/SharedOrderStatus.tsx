@@ -7,7 +7,6 @@ import { OrderProgress } from '@/components/order/OrderProgress';
 import { getStageSubtitle, getStageTitle, type OrderStage } from '@/components/order/orderStage';
 import { ArrivalEstimate, PositionAge, useIsDelayed } from '@/components/order/positionParts';
 import { SheetHeading } from '@/components/order/SheetHeading';
-import { RouteCard } from '@/components/RouteCard';
 import { formatTime } from '@/utils/dates';
 
 /** The person waiting is at the drop-off, so the estimate includes the trip that is still to come. */
@@ -52,7 +51,6 @@ export function SharedOrderStatus({ order, stage }: { order: SharedOrder; stage:
         />
       )}
       {driver && <DriverCard driver={driver} />}
-      <RouteCard pickup={order.pickup.address} dropoff={order.dropoff?.address} />
     </>
   );
 }

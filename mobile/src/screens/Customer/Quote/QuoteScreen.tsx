@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { CustomerOrder, QuoteRequest } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
+import { PriceLines } from '@/components/order/PriceLines';
 import { SheetSkeleton } from '@/components/order/SheetSkeleton';
 import { getLegCamera, TripMapContent } from '@/components/order/TripMapContent';
 import { MapScreen, Sheet } from '@/components/sheet';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { type CustomerScreenProps, useCustomerNavigation } from '@/navigation/types';
 import { buildQuoteRequest, useOrderDraftStore } from '@/stores/orderDraft';
 import { triggerHaptic } from '@/utils/haptics';
@@ -18,6 +20,8 @@ import { useCheckout } from './useCheckout';
 function QuoteMap({ request }: { request: QuoteRequest }) {
   const { t } = useTranslation();
   const navigation = useCustomerNavigation();
+  // On a small screen the price lines would hide the route, so they open with the details.
+  const isSmallScreen = useIsSmallScreen();
   const checkout = useCheckout(request, openTracking);
   const { quoteError } = checkout;
   const quote = quoteError ? undefined : checkout.quote;
@@ -47,6 +51,7 @@ function QuoteMap({ request }: { request: QuoteRequest }) {
         quote={quote}
         isUpdating={checkout.isUpdating}
         isLocked={checkout.isLocked}
+        showsPriceLines={!isSmallScreen}
         onEdit={editOrder}
       />
     );
@@ -67,7 +72,12 @@ function QuoteMap({ request }: { request: QuoteRequest }) {
         />
       }
     >
-      <Sheet footer={quote && <QuoteFooter quote={quote} checkout={checkout} />}>
+      <Sheet
+        details={
+          quote && isSmallScreen && <PriceLines lines={quote.lines} discount={quote.discount} />
+        }
+        footer={quote && <QuoteFooter quote={quote} checkout={checkout} />}
+      >
         {renderContent()}
       </Sheet>
     </MapScreen>

@@ -46,10 +46,18 @@ interface QuoteSummaryProps {
   isUpdating: boolean;
   /** Prevents the changes that would replace `quote`. */
   isLocked: boolean;
+  showsPriceLines: boolean;
   onEdit: () => void;
 }
 
-export function QuoteSummary({ request, quote, isUpdating, isLocked, onEdit }: QuoteSummaryProps) {
+export function QuoteSummary({
+  request,
+  quote,
+  isUpdating,
+  isLocked,
+  showsPriceLines,
+  onEdit,
+}: QuoteSummaryProps) {
   const { t } = useTranslation(['ordering', 'common', 'errors']);
   const [isCodeDialogOpen, setIsCodeDialogOpen] = useState(false);
   const refusal = isUpdating ? null : quote.discountRefusal;
@@ -86,21 +94,23 @@ export function QuoteSummary({ request, quote, isUpdating, isLocked, onEdit }: Q
         onPressPickup={editOrder}
         onPressDropoff={editOrder}
       />
-      <View style={styles.price}>
-        <PriceLines lines={quote.lines} discount={quote.discount} />
-        {!quote.discount && (
-          <Touchable
-            disabled={isLocked}
-            onPress={() => setIsCodeDialogOpen(true)}
-            style={styles.codeButton}
-          >
-            <Icon name="ticket-percent-outline" size={sizes.smallIcon} color="accent" />
-            <Text variant="label" weight="semibold" color="accent">
-              {t(refusal ? 'quote.changeCode' : 'quote.addCode')}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+      {(showsPriceLines || !quote.discount) && (
+        <View style={styles.price}>
+          {showsPriceLines && <PriceLines lines={quote.lines} discount={quote.discount} />}
+          {!quote.discount && (
+            <Touchable
+              disabled={isLocked}
+              onPress={() => setIsCodeDialogOpen(true)}
+              style={[styles.codeButton, !showsPriceLines && styles.firstButton]}
+            >
+              <Icon name="ticket-percent-outline" size={sizes.smallIcon} color="accent" />
+              <Text variant="label" weight="semibold" color="accent">
+                {t(refusal ? 'quote.changeCode' : 'quote.addCode')}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
       {isCodeDialogOpen && <DiscountCodeDialog onClose={() => setIsCodeDialogOpen(false)} />}
     </>
   );
@@ -118,4 +128,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.md,
   },
+  firstButton: { marginTop: -spacing.sm },
 });

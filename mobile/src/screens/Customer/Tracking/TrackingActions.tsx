@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CustomerOrder } from '@/api/generated';
 import { Button } from '@/components/Button';
 import type { OrderStage } from '@/components/order/orderStage';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useCustomerNavigation } from '@/navigation/types';
 import { sizes, spacing } from '@/theme';
 
@@ -39,6 +40,7 @@ export function TrackingActions({ order, stage }: TrackingActionsProps) {
   const { t } = useTranslation('tracking');
   const navigation = useCustomerNavigation();
   const supportCall = useSupportCall();
+  const isSmallScreen = useIsSmallScreen();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isOpen = order.endedAt === null;
   const hasReceipt = stage === 'completed' || (!isOpen && Boolean(order.cancellationFeeCents));
@@ -64,7 +66,7 @@ export function TrackingActions({ order, stage }: TrackingActionsProps) {
           />
         )}
         <Button
-          icon="headset"
+          icon={isSmallScreen ? undefined : 'headset'}
           label={t('actions.callSupport')}
           style={styles.button}
           {...secondaryButtonProps}
@@ -84,6 +86,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.iconButton,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
 });
