@@ -15,7 +15,6 @@ export function MapMarker({
   zIndex,
   glides = false,
   appearanceKey,
-  isAnimated = false,
   onPress,
   children,
 }: MapMarkerProps) {
@@ -31,7 +30,7 @@ export function MapMarker({
       coordinate={initialCoordinate}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
-      tracksViewChanges={isAnimated}
+      tracksViewChanges={false}
       accessible
       accessibilityLabel={accessibilityLabel}
       accessibilityRole={onPress ? 'button' : 'image'}

@@ -1,7 +1,9 @@
 import polyline from '@mapbox/polyline';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Dimensions, Platform } from 'react-native';
 import { mapCommands } from 'react-native-maps';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { BELLECOUR, PART_DIEU } from '@/testing/addresses';
 import { renderWithProviders } from '@/testing/renderScreen';
@@ -75,6 +77,37 @@ describe('camera', () => {
     ref.current.recenter();
 
     expect(mapCommands.animateToRegion).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('native map', () => {
+  test('applies the camera again when the map is recreated', () => {
+    renderMap();
+
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+
+    expect(mapCommands.animateToRegion).toHaveBeenCalledTimes(2);
+  });
+
+  test('never receives a padding as tall as itself', () => {
+    const { height } = Dimensions.get('window');
+
+    renderMap({ padding: { top: height * 0.6, bottom: height * 0.45 } });
+
+    const { top, bottom } = screen.getByTestId('map').props.mapPadding;
+    expect(top + bottom).toBeLessThan(height);
+  });
+
+  test('receives a padding without the safe area on iOS only', () => {
+    renderWithProviders(
+      <SafeAreaInsetsContext value={{ top: 59, bottom: 34, left: 0, right: 0 }}>
+        <MapView camera={{ center: BELLECOUR }} padding={{ top: 100, bottom: 300 }} />
+      </SafeAreaInsetsContext>,
+    );
+
+    expect(screen.getByTestId('map').props.mapPadding).toMatchObject(
+      Platform.select({ ios: { top: 41, bottom: 266 }, android: { top: 100, bottom: 300 } }),
+    );
   });
 });
 

@@ -2,15 +2,18 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import NativeMapView from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme';
 
 import {
   calculateRegion,
   calculateViewport,
+  clampPadding,
   completePadding,
   getVisibleSize,
   type MapSize,
+  subtractInsets,
 } from './camera';
 import { buildGoogleMapStyle } from './googleMapStyle';
 import type { MapViewProps } from './types';
@@ -22,15 +25,18 @@ export function MapView(props: MapViewProps) {
   const windowSize = useWindowDimensions();
   const mapRef = useRef<NativeMapView>(null);
   const [size, setSize] = useState<MapSize>(windowSize);
-  const [isReady, setIsReady] = useState(false);
+  const insets = useSafeAreaInsets();
+  // Android recreates the map, with its previous camera, each time its screen is displayed again.
+  const [readyCount, setReadyCount] = useState(0);
   const googleMapStyle = useMemo(() => buildGoogleMapStyle(colors), [colors]);
 
-  const padding = completePadding(props.padding);
+  // Google Maps throws when it fits a region into a view that the padding covers entirely.
+  const padding = clampPadding(completePadding(props.padding), size);
   const visibleSize = getVisibleSize(size, padding);
   const region = calculateRegion(calculateViewport(props.camera, visibleSize), visibleSize);
   const handleUserMove = useCameraControl({
     props,
-    layoutKey: isReady ? JSON.stringify([visibleSize, padding]) : null,
+    layoutKey: readyCount > 0 ? JSON.stringify([readyCount, visibleSize, padding]) : null,
     moveCamera: (durationMs) => mapRef.current?.animateToRegion(region, durationMs),
   });
 
@@ -42,8 +48,8 @@ export function MapView(props: MapViewProps) {
       style={styles.map}
       initialRegion={region}
       // Both platforms fit a region inside `mapPadding` and keep their legal notice above it.
-      // Android applies it to the Google map, which does not exist before `onMapReady`.
-      mapPadding={isReady ? padding : undefined}
+      // On iOS it sets the view's layout margins, to which UIKit adds the safe area.
+      mapPadding={Platform.OS === 'ios' ? subtractInsets(padding, insets) : padding}
       userInterfaceStyle={scheme}
       customMapStyle={googleMapStyle}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
@@ -54,7 +60,7 @@ export function MapView(props: MapViewProps) {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onPanDrag={handleUserMove}
       onRegionChangeStart={(_region, { isGesture }) => {
         if (isGesture) handleUserMove();

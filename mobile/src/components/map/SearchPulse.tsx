@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { createStyles, radius } from '@/theme';
@@ -14,15 +15,12 @@ const PULSE_ANIMATION = {
   animationTimingFunction: 'ease-out',
 } satisfies CSSAnimationProperties;
 
-/** An expanding ring; a static halo under Reduce Motion. */
+/** An expanding ring; a static halo under Reduce Motion and on Android, whose markers are bitmaps. */
 export function SearchPulse() {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+  const isStatic = useReducedMotion() || Platform.OS === 'android';
   return (
-    <Animated.View
-      testID="search-pulse"
-      style={[styles.pulse, !isMotionReduced && PULSE_ANIMATION]}
-    />
+    <Animated.View testID="search-pulse" style={[styles.pulse, !isStatic && PULSE_ANIMATION]} />
   );
 }
 

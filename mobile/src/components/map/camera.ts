@@ -71,3 +71,16 @@ export function completePadding(padding: Partial<MapPadding> = {}): MapPadding {
   const { top = 0, right = 0, bottom = 0, left = 0 } = padding;
   return { top, right, bottom, left };
 }
+
+/** Reduces `padding`, its top first, so that part of the map stays visible. */
+export function clampPadding(padding: MapPadding, size: MapSize): MapPadding {
+  const maxTotalHeight = Math.max(size.height - MIN_VISIBLE_LENGTH, 0);
+  const bottom = Math.min(padding.bottom, maxTotalHeight);
+  return { ...padding, top: Math.min(padding.top, maxTotalHeight - bottom), bottom };
+}
+
+/** Returns the part of `padding` that extends beyond `insets`. */
+export function subtractInsets(padding: MapPadding, insets: MapPadding): MapPadding {
+  const subtractEdge = (edge: keyof MapPadding) => Math.max(padding[edge] - insets[edge], 0);
+  return { ...padding, top: subtractEdge('top'), bottom: subtractEdge('bottom') };
+}

@@ -67,12 +67,13 @@ export function PickupMarker({
   const styles = useStyles();
   return (
     <MapMarker
+      // An iOS marker never shrinks, so a smaller content would be drawn off its centre.
+      key={String(isSearching)}
       position={position}
       accessibilityLabel={t('route.pickup')}
       testID="pickup-marker"
       zIndex={Z_INDEX.address}
       appearanceKey={useTheme().scheme}
-      isAnimated={isSearching}
     >
       <View style={[styles.frame, isSearching && styles.pulseFrame]}>
         {isSearching && <SearchPulse />}

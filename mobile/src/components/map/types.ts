@@ -43,8 +43,6 @@ export interface MapMarkerProps {
   glides?: boolean;
   /** Android draws a marker as a bitmap: it is redrawn when `appearanceKey` changes. */
   appearanceKey?: string;
-  /** Redraws the Android bitmap on every frame. */
-  isAnimated?: boolean;
   onPress?: () => void;
   children: ReactNode;
 }
