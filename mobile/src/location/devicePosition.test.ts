@@ -59,3 +59,18 @@ test('times out when the request hangs for 8 s', async () => {
 
   expect(await request).toEqual({ status: 'timedOut' });
 });
+
+test('does not request a permission that is already granted', async () => {
+  mockDevicePosition(position);
+
+  await requestDevicePosition();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('requests a permission that is not granted yet', async () => {
+  mockDevicePosition(position);
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ granted: false });
+
+  expect(await requestDevicePosition()).toEqual({ status: 'allowed', position });
+});

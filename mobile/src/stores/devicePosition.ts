@@ -24,10 +24,12 @@ function hasChanged(previous: DevicePosition | null, next: DevicePosition): bool
   return calculateDistanceM(previous.position, next.position) >= MIN_MOVEMENT_M;
 }
 
-export async function refreshDevicePosition(): Promise<void> {
+export async function refreshDevicePosition(
+  options?: Parameters<typeof requestDevicePosition>[0],
+): Promise<void> {
   if (useDevicePositionStore.getState().isLocating) return;
   useDevicePositionStore.setState({ isLocating: true });
-  const next = await requestDevicePosition();
+  const next = await requestDevicePosition(options);
   useDevicePositionStore.setState(({ result }) => ({
     result: hasChanged(result, next) ? next : result,
     isLocating: false,

@@ -148,3 +148,16 @@ test('names the nearest city outside the service area', async () => {
   expect(await screen.findByText('Nearest service area: Lyon.')).toBeOnTheScreen();
   expect(getDraft().pickup).toBeNull();
 });
+
+test('offers to turn location services on for the first request only', async () => {
+  jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services are off'));
+  renderHome();
+  await screen.findByRole('button', { name: 'Type an address' });
+
+  await returnToForeground();
+
+  expect(jest.mocked(Location.getCurrentPositionAsync).mock.calls).toMatchObject([
+    [{ mayShowUserSettingsDialog: true }],
+    [{ mayShowUserSettingsDialog: false }],
+  ]);
+});

@@ -11,10 +11,15 @@ import { useAddressAt } from '../Addresses/useAddressAt';
 
 export type LocationStatus = DevicePosition['status'] | 'locating' | 'outsideServiceArea';
 
-/** Only the first request may show the permission dialog; the later ones need it granted. */
+/**
+ * Only the first request may show a system dialog: on Android, closing one makes the app active
+ * again, which would show it again.
+ */
 async function updateDevicePosition(): Promise<void> {
   const isFirstRequest = useDevicePositionStore.getState().result === null;
-  if (isFirstRequest || (await hasLocationPermission())) await refreshDevicePosition();
+  if (isFirstRequest || (await hasLocationPermission())) {
+    await refreshDevicePosition({ mayShowSettingsDialog: isFirstRequest });
+  }
 }
 
 /** Locates the device whenever Home is displayed, and prefills the draft with its address. */
