@@ -1,5 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { writeToken } from '@/storage/tokenStorage';
 import { mockError, mockGet, mockNetworkError, testConfig } from '@/testing/server';
@@ -11,7 +17,10 @@ import { App } from './App';
 jest.mock('@/api/useSocketConnection');
 jest.mock('expo-font');
 jest.mock('expo-location');
-jest.mock('expo-linking', () => ({ createURL: (path) => `cabriole://${path}` }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `cabriole://${path}`,
+  getLinkingURL: () => null,
+}));
 
 async function renderSignedOutApp() {
   render(<App />);
@@ -62,7 +71,7 @@ test('removes the banner when the server answers again', async () => {
   mockGet('/config', testConfig);
   mockGet('/health', { status: 'ok' });
 
-  await waitFor(() => expect(screen.queryByTestId('connectivity-banner')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByTestId('connectivity-banner'));
 });
 
 test('directs an operator on a phone to the web console', async () => {

@@ -18,7 +18,7 @@ import { useTheme } from '@/theme';
 import { authLinks, AuthNavigator } from './AuthNavigator';
 import { customerLinks, CustomerNavigator } from './CustomerNavigator';
 import { driverLinks, DriverNavigator } from './DriverNavigator';
-import { parseSignedInPath, parseSignedOutPath } from './pendingLink';
+import { getLaunchUrl, parseSignedInPath, parseSignedOutPath } from './pendingLink';
 import { publicScreens } from './routes/orderingRoutes';
 import { stackScreenOptions } from './screenOptions';
 import { supportLinks, SupportNavigator } from './SupportNavigator';
@@ -54,10 +54,9 @@ function createLinking(links: object): LinkingOptions<ParamListBase> {
   const mainConfig = { path: '', initialRouteName: Object.keys(links)[0], screens: links };
   return {
     prefixes: [createURL('/')],
-    // A phone delivers its launch URL again to each new container; a browser's URL has changed.
-    ...(Platform.OS === 'web' && {
-      getStateFromPath: links === authLinks ? parseSignedOutPath : parseSignedInPath,
-    }),
+    ...(Platform.OS === 'web'
+      ? { getStateFromPath: links === authLinks ? parseSignedOutPath : parseSignedInPath }
+      : { getInitialURL: getLaunchUrl }),
     config: { screens: { Main: mainConfig, TrackingLink: 'track/:token' } },
   };
 }

@@ -3,12 +3,26 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 
-import { useSessionStore } from '@/stores/session';
+import { onSessionEnd, useSessionStore } from '@/stores/session';
 
 type PathParser = NonNullable<LinkingOptions<ParamListBase>['getStateFromPath']>;
 
 let pendingPath: string | null = null;
+let hasSessionEnded = false;
+
+onSessionEnd(() => {
+  hasSessionEnded = true;
+});
+
+/**
+ * A phone returns its launch URL to every navigation container. That carries a link over a
+ * sign-in, but it must not reopen one user's screen for the next user.
+ */
+export function getLaunchUrl(): string | null {
+  return hasSessionEnded ? null : getLinkingURL();
+}
 
 /** Parses a link while signed out, and keeps one that needs a session for after sign-in. */
 export const parseSignedOutPath: PathParser = (path, config) => {

@@ -42,7 +42,9 @@ export function useCurrentUser(): User {
 
 /** Loads the stored session into memory. An unreadable keychain leaves the user signed in. */
 export async function restoreSession(): Promise<void> {
-  if (useSessionStore.getState().user) return;
+  const { user, lastTransition } = useSessionStore.getState();
+  // A background fix can arrive after a sign-out, before the stored session has been deleted.
+  if (user || lastTransition) return;
   useSessionStore.setState(await readStoredUser());
   try {
     useSessionStore.setState({ accessToken: await readToken() });

@@ -34,6 +34,7 @@ test('saves the card that was entered on the hosted page', async () => {
   expect(openAuthSessionAsync).toHaveBeenCalledWith(
     'https://pay.test/setup-1',
     'cabriole://card-return',
+    { preferEphemeralSession: true },
   );
   expect(useSessionStore.getState().user.card).toEqual(newCard);
 });

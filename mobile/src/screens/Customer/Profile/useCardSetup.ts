@@ -14,7 +14,8 @@ async function collectCard() {
   const returnUrl = createURL('card-return');
   const { data: setup } = await createCardSetup({ body: { returnUrl } });
   // The browser's result is not reliable: a user may close the page after submitting it.
-  await openAuthSessionAsync(setup.url, returnUrl);
+  // An ephemeral session keeps no cookie for the next user, and skips the iOS "Sign In" alert.
+  await openAuthSessionAsync(setup.url, returnUrl, { preferEphemeralSession: true });
   try {
     return (await completeCardSetup({ path: { setup_id: setup.id } })).data;
   } catch (error) {
