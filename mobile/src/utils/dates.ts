@@ -22,7 +22,7 @@ export function formatParisDate(value: DateInput, pattern: string): string {
   return format(toParisDate(value), pattern, { locale: i18n.language === 'fr' ? fr : enGB });
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -35,11 +35,11 @@ export function formatDate(value: DateInput): string {
 }
 
 export function formatMonth(value: DateInput): string {
-  return capitalize(formatParisDate(value, 'LLLL yyyy'));
+  return capitalizeFirstLetter(formatParisDate(value, 'LLLL yyyy'));
 }
 
 export function formatWeekday(value: DateInput): string {
-  return capitalize(formatParisDate(value, 'EEE'));
+  return capitalizeFirstLetter(formatParisDate(value, 'EEE'));
 }
 
 export function formatRelativeDay(value: DateInput): string {
@@ -50,7 +50,7 @@ export function formatRelativeDay(value: DateInput): string {
   if (dayOffset === 1) return i18n.t('dates.tomorrow');
   if (dayOffset === -1) return i18n.t('dates.yesterday');
   if (date.getFullYear() !== today.getFullYear()) return formatDate(date);
-  return capitalize(formatParisDate(date, 'EEE d MMM'));
+  return capitalizeFirstLetter(formatParisDate(date, 'EEE d MMM'));
 }
 
 export function formatRelativeDateTime(value: DateInput): string {

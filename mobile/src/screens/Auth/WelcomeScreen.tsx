@@ -16,15 +16,15 @@ import { sizes, spacing } from '@/theme';
 
 import { useIsWideLayout } from './AuthLayout';
 
-const promises = [
+const benefits = [
   { key: 'ecological', icon: 'leaf' },
   { key: 'fast', icon: 'bike-fast' },
   { key: 'economical', icon: 'tag-outline' },
 ] as const;
 
-/** Below this window height, the tagline is omitted so that the promises stay visible. */
+/** Below this window height, the tagline is omitted so that the benefits stay visible. */
 const COMPACT_MAX_HEIGHT = 700;
-/** Height of the header, the name, the promises and the buttons. */
+/** Height of the header, the name, the benefits and the buttons. */
 const COMPACT_CONTENT_HEIGHT = 446;
 
 function Hero() {
@@ -79,8 +79,8 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
     >
       <View style={styles.content}>
         {!isWide && <Hero />}
-        <View style={styles.promises}>
-          {promises.map(({ key, icon }) => (
+        <View style={styles.benefits}>
+          {benefits.map(({ key, icon }) => (
             <FactRow
               key={key}
               icon={icon}
@@ -97,5 +97,5 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md },
   hero: { alignItems: 'center', gap: spacing.xl },
-  promises: { gap: spacing.md },
+  benefits: { gap: spacing.md },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { buildFloatingPillStyle } from '@/components/floatingPill';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { createStyles, radius, sizes, spacing } from '@/theme';
+import { createStyles, sizes } from '@/theme';
 import { formatDuration } from '@/utils/format';
 
 interface CityPillProps {
@@ -36,18 +37,7 @@ export function CityPill({ cityName, etaS, onPress }: CityPillProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, floatingShadow }) => ({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.iconButton,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-    boxShadow: floatingShadow,
-  },
+const useStyles = createStyles((theme) => ({
+  pill: buildFloatingPillStyle(theme),
   label: { flexShrink: 1 },
 }));

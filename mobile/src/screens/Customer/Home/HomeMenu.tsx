@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { type DrawerItem, SideDrawer } from '@/components/SideDrawer';
+import { MenuButton } from '@/components/MenuButton';
+import type { DrawerItem } from '@/components/SideDrawer';
 import { useConfig } from '@/hooks/useConfig';
 import { useCustomerNavigation } from '@/navigation/types';
 import { useCurrentUser } from '@/stores/session';
@@ -12,9 +11,8 @@ import { formatPhone } from '@/utils/phone';
 export function HomeMenu() {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useCustomerNavigation();
-  const { firstName, lastName, phone } = useCurrentUser();
+  const { phone } = useCurrentUser();
   const supportPhone = useConfig()?.supportPhone;
-  const [isOpen, setIsOpen] = useState(false);
 
   const items: DrawerItem[] = [
     { icon: 'history', label: t('menu.orders'), onPress: () => navigation.navigate('Orders') },
@@ -37,21 +35,5 @@ export function HomeMenu() {
     });
   }
 
-  return (
-    <>
-      <IconButton
-        variant="floating"
-        icon="menu"
-        label={t('common:actions.openMenu')}
-        onPress={() => setIsOpen(true)}
-      />
-      <SideDrawer
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={`${firstName} ${lastName}`}
-        subtitle={formatPhone(phone)}
-        items={items}
-      />
-    </>
-  );
+  return <MenuButton subtitle={formatPhone(phone)} items={items} />;
 }

@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
           {devicePosition && !isAtOwnAddress && <UserMarker position={devicePosition} />}
           {ownAddress && <OwnAddressMarker position={ownAddress} />}
           {nearby?.vehicles.map((vehicle, index) => (
-            // The vehicles are anonymous: keyed by position, none glides to another's place.
+            // The vehicles are anonymous: keyed by position, no marker is reused for another vehicle.
             <VehicleMarker
               key={[index, vehicle.lat, vehicle.lon].join()}
               position={vehicle}

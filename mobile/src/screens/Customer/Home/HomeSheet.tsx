@@ -60,7 +60,7 @@ export function HomeSheet({ locationStatus, cityName }: HomeSheetProps) {
     navigation.navigate('OrderForm');
   }
 
-  // Each card takes the place of shortcuts, so that the map stays visible.
+  // Each card replaces shortcuts, so that the map stays visible.
   const prompt = renderPrompt();
   const visibleCount = Math.max((isTall ? 3 : 2) - (prompt ? 2 : 0) - (nextOrder ? 1 : 0), 0);
   const hiddenShortcuts = shortcuts.slice(visibleCount);

@@ -39,14 +39,14 @@ export function useAddressShortcuts(disabled: boolean): ReactElement[] {
   if (savedQuery.isPending) return [<SkeletonList key="skeleton" rowCount={2} />];
 
   const failedQueries = [savedQuery, recentQuery].filter((query) => query.isLoadingError);
-  const retry = () => failedQueries.forEach((query) => void query.refetch());
+  const retryQueries = () => failedQueries.forEach((query) => void query.refetch());
   return [
     ...[...saved, ...recent]
       .filter(({ address }) => isDestination(address))
       .map((item) => (
         <KnownAddressRow key={item.key} item={item} disabled={disabled} onSelect={handleSelect} />
       )),
-    ...(failedQueries.length > 0 ? [<AddressesErrorRow key="error" onRetry={retry} />] : []),
+    ...(failedQueries.length > 0 ? [<AddressesErrorRow key="error" onRetry={retryQueries} />] : []),
     ...(savedQuery.data ? getMissingKinds(savedQuery.data) : []).map((kind) => (
       <AddSavedAddressRow key={kind} kind={kind} />
     )),
