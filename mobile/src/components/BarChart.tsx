@@ -83,5 +83,5 @@ const useStyles = createStyles(() => ({
   chart: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
   bar: { width: '66%', maxWidth: 44 },
-  caption: { width: LABEL_WIDTH, height: spacing.lg },
+  caption: { width: LABEL_WIDTH, minHeight: spacing.lg },
 }));

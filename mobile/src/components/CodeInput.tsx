@@ -5,7 +5,6 @@ import { createStyles, radius, sizes, spacing, typography } from '@/theme';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
-import type { InputComponent } from './TextField';
 
 interface CodeInputProps {
   label: string;
@@ -17,7 +16,6 @@ interface CodeInputProps {
   autoFocus?: boolean;
   /** Lets the system offer a code that it read from a message. */
   isOneTimeCode?: boolean;
-  inputComponent?: InputComponent;
 }
 
 /** One transparent input over a row of cells, so that paste, autofill and deletion are native. */
@@ -30,7 +28,6 @@ export function CodeInput({
   error,
   autoFocus,
   isOneTimeCode = false,
-  inputComponent: Input = TextInput,
 }: CodeInputProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -62,7 +59,7 @@ export function CodeInput({
             </View>
           ))}
         </View>
-        <Input
+        <TextInput
           aria-label={label}
           accessibilityHint={error}
           inputMode="numeric"

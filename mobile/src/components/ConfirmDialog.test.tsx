@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
+
+import { endSession } from '@/stores/session';
 
 import { confirmAction, ConfirmDialogHost } from './ConfirmDialog';
 
@@ -21,8 +23,20 @@ test.each([
   expect(await answer).toBe(expectedAnswer);
 });
 
-test('resolves Android Back to false', async () => {
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+test('resolves Android Back and the VoiceOver escape gesture to false', async () => {
+  const eventName = Platform.select({ ios: 'accessibilityEscape', android: 'requestClose' });
+
+  fireEvent(screen.getByRole('heading'), eventName);
+
+  expect(await answer).toBe(false);
+});
+
+test('presents no native modal on iOS, where another one would prevent it', () => {
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.select({ ios: 0, android: 1 }));
+});
+
+test('resolves to false when the session ends', async () => {
+  await act(() => endSession('expired'));
 
   expect(await answer).toBe(false);
 });

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
 import { i18n } from '@/i18n';
+import { onSessionEnd } from '@/stores/session';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { TopModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 interface ConfirmOptions {
@@ -25,6 +27,9 @@ function resolveRequest(isConfirmed: boolean): void {
   useConfirmStore.getState().request?.resolve(isConfirmed);
   useConfirmStore.setState({ request: null });
 }
+
+// The host outlives the screens, and a request may name the previous user's data.
+onSessionEnd(() => resolveRequest(false));
 
 /** Resolves to true only when the confirm button is pressed; every dismissal resolves to false. */
 export function confirmAction(options: ConfirmOptions): Promise<boolean> {
@@ -52,6 +57,7 @@ export function ConfirmDialogHost() {
       isVisible
       title={request.title}
       showsCloseButton={false}
+      layerComponent={TopModalLayer}
       onClose={() => resolveRequest(false)}
       footer={
         <>

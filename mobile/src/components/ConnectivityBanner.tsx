@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useConnectivityStatus } from '@/stores/connectivity';
 import { createStyles, spacing } from '@/theme';
 
@@ -15,9 +16,11 @@ export function ConnectivityBanner({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const status = useConnectivityStatus();
+  const message = status === 'online' ? null : t(`connectivity.${status}`);
+  useAnnouncement(message);
   return (
     <View style={styles.container}>
-      {status !== 'online' && (
+      {message !== null && (
         <View
           accessible
           role="alert"
@@ -30,7 +33,7 @@ export function ConnectivityBanner({ children }: { children: ReactNode }) {
             color="warning"
           />
           <Text variant="label" weight="medium" color="warning" style={styles.message}>
-            {t(`connectivity.${status}`)}
+            {message}
           </Text>
         </View>
       )}

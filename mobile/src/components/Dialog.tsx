@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -17,6 +19,7 @@ interface DialogProps {
   footer?: ReactNode;
   width?: number;
   showsCloseButton?: boolean;
+  layerComponent?: ComponentType<ModalLayerProps>;
   children?: ReactNode;
 }
 
@@ -27,60 +30,52 @@ export function Dialog({
   footer,
   width = 440,
   showsCloseButton = true,
+  layerComponent: Layer = ModalLayer,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <Layer
+      isVisible={isVisible}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
+      label={title}
+      onClose={onClose}
     >
-      <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-          <SafeAreaView style={styles.viewport}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={onClose}
-              style={StyleSheet.absoluteFill}
-            />
-            <View style={[styles.dialog, { maxWidth: width }]} onAccessibilityEscape={onClose}>
-              <View style={styles.header}>
-                <Text role="heading" variant="title" style={styles.title}>
-                  {title}
-                </Text>
-                {showsCloseButton && (
-                  <IconButton
-                    icon="close"
-                    variant="plain"
-                    label={t('actions.close')}
-                    onPress={onClose}
-                    style={styles.closeButton}
-                  />
-                )}
-              </View>
-              {Boolean(children) && (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  style={styles.scrollView}
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <SafeAreaView style={styles.viewport}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[styles.dialog, { maxWidth: width }]} onAccessibilityEscape={onClose}>
+            <View style={styles.header}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              {showsCloseButton && (
+                <IconButton
+                  icon="close"
+                  variant="plain"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                  style={styles.closeButton}
+                />
               )}
-              {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
             </View>
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-      </SafeAreaProvider>
-    </Modal>
+            {Boolean(children) && (
+              <FormScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+                {children}
+              </FormScrollView>
+            )}
+            {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Layer>
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, sizes, spacing, useTheme } from '@/theme';
 
 import { Button } from './Button';
@@ -26,6 +27,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
   const { colors } = useTheme();
   const { background, foreground } = toneColors[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isAlert ? message : null);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View style={styles.row} accessible role={isAlert ? 'alert' : undefined}>

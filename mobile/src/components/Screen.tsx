@@ -1,12 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardVisibility } from '@/hooks/useKeyboardVisibility';
 import { createStyles, sizes, spacing } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -64,8 +65,7 @@ export function Screen({
         </View>
       )}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           // A browser scrolls by keyboard only inside a focusable element.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           contentContainerStyle={[
@@ -75,7 +75,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.column, styles.fill, !footer && { paddingBottom: bottomInset }]}>
           {children}

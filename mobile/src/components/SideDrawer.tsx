@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { signOut } from '@/api/session';
 import { createStyles, durations, radius, spacing } from '@/theme';
@@ -11,6 +11,7 @@ import { PedicabGlyph } from './artwork/PedicabGlyph';
 import { Divider } from './Divider';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 const MAX_WIDTH = 360;
@@ -21,7 +22,7 @@ export interface DrawerItem {
   onPress: () => void;
 }
 
-interface SideDrawerProps {
+export interface SideDrawerProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
@@ -30,7 +31,7 @@ interface SideDrawerProps {
   onSignOut?: () => void;
 }
 
-function slideTo(progress: Animated.Value, toValue: number, duration: number) {
+function createSlideAnimation(progress: Animated.Value, toValue: number, duration: number) {
   return Animated.timing(progress, { toValue, duration, useNativeDriver: Platform.OS !== 'web' });
 }
 
@@ -41,13 +42,13 @@ function OpenDrawer({ onClose, title, subtitle, items, onSignOut = signOut }: Si
   const [progress] = useState(() => new Animated.Value(0));
   const translateX = progress.interpolate({ inputRange: [0, 1], outputRange: [-MAX_WIDTH, 0] });
 
-  useEffect(() => slideTo(progress, 1, duration).start(), [progress, duration]);
+  useEffect(() => createSlideAnimation(progress, 1, duration).start(), [progress, duration]);
 
-  function dismiss() {
-    slideTo(progress, 0, duration).start(() => onClose());
+  function closeDrawer() {
+    createSlideAnimation(progress, 0, duration).start(() => onClose());
   }
 
-  // An item closes the drawer without animation: iOS presents one modal at a time.
+  // An item closes the drawer without animation, so that its action starts at once.
   function renderItem({ icon, label, onPress }: DrawerItem) {
     function handlePress() {
       onClose();
@@ -57,44 +58,39 @@ function OpenDrawer({ onClose, title, subtitle, items, onSignOut = signOut }: Si
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <SafeAreaProvider>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: progress }]}>
-          <Pressable
-            role="button"
-            aria-label={t('actions.closeMenu')}
-            onPress={dismiss}
-            style={styles.fill}
-          />
-        </Animated.View>
-        <Animated.View style={[styles.panel, { transform: [{ translateX }] }]}>
-          <SafeAreaView style={styles.fill} edges={['top', 'bottom', 'left']}>
-            <ScrollView contentContainerStyle={styles.content}>
-              <View style={styles.logo}>
-                <PedicabGlyph size={40} color="onAccent" />
-              </View>
-              <Text role="heading" variant="title">
-                {title}
+    <ModalLayer label={title} onClose={closeDrawer}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: progress }]}>
+        <Pressable
+          role="button"
+          aria-label={t('actions.closeMenu')}
+          onPress={closeDrawer}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <Animated.View
+        onAccessibilityEscape={closeDrawer}
+        style={[styles.panel, { transform: [{ translateX }] }]}
+      >
+        <SafeAreaView style={styles.fill} edges={['top', 'bottom', 'left']}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <View style={styles.logo}>
+              <PedicabGlyph size={40} color="onAccent" />
+            </View>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="label" color="textSecondary">
+                {subtitle}
               </Text>
-              {subtitle !== undefined && (
-                <Text variant="label" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-              <Divider style={styles.divider} />
-              <View style={styles.items}>{items.map(renderItem)}</View>
-              {renderItem({ icon: 'logout', label: t('actions.signOut'), onPress: onSignOut })}
-            </ScrollView>
-          </SafeAreaView>
-        </Animated.View>
-      </SafeAreaProvider>
-    </Modal>
+            )}
+            <Divider style={styles.divider} />
+            <View style={styles.items}>{items.map(renderItem)}</View>
+            {renderItem({ icon: 'logout', label: t('actions.signOut'), onPress: onSignOut })}
+          </ScrollView>
+        </SafeAreaView>
+      </Animated.View>
+    </ModalLayer>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ComponentType, type Ref, useState } from 'react';
+import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -7,11 +7,7 @@ import { createStyles, fontFamilies, typography, useTheme } from '@/theme';
 import { fieldControlStyle, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 
-export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
-
 export interface TextFieldProps extends TextInputProps, FieldFrameProps {
-  /** Replaces `TextInput`, for example inside a bottom sheet. */
-  inputComponent?: InputComponent;
   ref?: Ref<TextInput>;
 }
 
@@ -21,7 +17,6 @@ export function TextField({
   hint,
   trailing,
   containerStyle,
-  inputComponent: Input = TextInput,
   secureTextEntry = false,
   onFocus,
   onBlur,
@@ -52,7 +47,7 @@ export function TextField({
       containerStyle={containerStyle}
       isFocused={isFocused}
     >
-      <Input
+      <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}

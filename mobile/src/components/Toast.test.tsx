@@ -1,5 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
+import { endSession } from '@/stores/session';
+
 import { showToast, ToastHost } from './Toast';
 
 beforeEach(() => jest.useFakeTimers());
@@ -13,4 +15,13 @@ test('removes a message after its display duration', () => {
   act(() => jest.advanceTimersByTime(3500));
 
   expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('removes a message when the session ends', async () => {
+  render(<ToastHost />);
+  act(() => showToast('Order K7M-4QD was cancelled'));
+
+  await act(() => endSession('signedOut'));
+
+  expect(screen.queryByText(/K7M-4QD/)).toBeNull();
 });

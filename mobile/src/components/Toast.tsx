@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { onSessionEnd } from '@/stores/session';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
@@ -19,6 +20,9 @@ export const useToastStore = create<{ toast: { message: string; kind: ToastKind 
 export function showToast(message: string, kind: ToastKind = 'success'): void {
   useToastStore.setState({ toast: { message, kind } });
 }
+
+// The host outlives the screens, and a message may name the previous user's order.
+onSessionEnd(() => useToastStore.setState({ toast: null }));
 
 /** Renders the message of `showToast`. Mounted once, at the root; touches pass through it. */
 export function ToastHost() {

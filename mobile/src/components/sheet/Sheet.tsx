@@ -85,7 +85,6 @@ export function Sheet({ children, footer, details, onHeightChange, testID }: She
           animateOnMount={false}
           animationConfigs={animationConfigs}
           topInset={insets.top}
-          keyboardBlurBehavior="restore"
           // By default the sheet is a single adjustable element, which hides its controls.
           accessible={false}
           accessibilityRole={null}

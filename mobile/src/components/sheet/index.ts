@@ -1,3 +1,2 @@
 export { MapScreen } from './MapScreen';
 export { Sheet } from './Sheet';
-export { SheetTextInput } from './SheetTextInput';
