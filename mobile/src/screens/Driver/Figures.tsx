@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DayFigures } from '@/api/generated';
 import { Card } from '@/components/Card';
@@ -8,6 +8,9 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 import { formatDistance } from '@/utils/format';
 import { formatCents } from '@/utils/money';
+
+/** Below this screen width, three large figures do not fit on one line. */
+const MIN_WIDE_WIDTH = 360;
 
 interface FiguresProps {
   title: string;
@@ -18,6 +21,7 @@ interface FiguresProps {
 /** The takings, order count and distance of a period. */
 export function Figures({ title, figures, children }: FiguresProps) {
   const { t } = useTranslation('driver');
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
   const cells = [
     { label: t('figures.revenue'), value: formatCents(figures.revenueCents) },
     { label: t('figures.orders'), value: String(figures.orderCount) },
@@ -31,7 +35,7 @@ export function Figures({ title, figures, children }: FiguresProps) {
       <View style={styles.cells}>
         {cells.map(({ label, value }) => (
           <View key={label} accessible role="group" aria-label={`${label}, ${value}`}>
-            <Text variant="title" isTabular>
+            <Text variant={isNarrow ? 'body' : 'title'} weight="semibold" isTabular>
               {value}
             </Text>
             <Text variant="caption" color="textSecondary">

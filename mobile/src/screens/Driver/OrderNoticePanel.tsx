@@ -9,7 +9,7 @@ import { type OrderNotice, removeOrderNotice } from '@/stores/orderNotices';
 import { formatTime } from '@/utils/dates';
 
 import { DetailLine } from './DetailLine';
-import { OrderInstructions, OrderLoad } from './Order/OrderFacts';
+import { OrderInstructions, OrderLoad, PickupTime } from './Order/OrderFacts';
 import { OverlayPanel } from './OverlayPanel';
 import { StatusIcon } from './StatusIcon';
 
@@ -47,6 +47,7 @@ export function OrderNoticePanel({ notice }: { notice: OrderNotice }) {
       {/* A driver has no further access to the names and the note of a removed order. */}
       {kind === 'edited' && <OrderInstructions order={order} />}
       <OrderLoad order={order} />
+      <PickupTime scheduledAt={order.scheduledAt} />
       <DetailLine
         icon="receipt-text-outline"
         text={t('order.reference', { reference: order.orderReference })}

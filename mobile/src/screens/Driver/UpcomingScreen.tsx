@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { DriverOrder } from '@/api/generated';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
-import { SheetHeading } from '@/components/order/SheetHeading';
 import { QueryState } from '@/components/QueryState';
 import { RouteCard } from '@/components/RouteCard';
 import { Screen } from '@/components/Screen';
@@ -14,6 +13,7 @@ import { spacing } from '@/theme';
 import { formatRelativeDateTime, formatTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
+import { DetailLine } from './DetailLine';
 import { useDriverNavigation } from './navigation';
 import { ContactList } from './Order/ContactList';
 import { listContacts } from './Order/contacts';
@@ -23,15 +23,20 @@ function UpcomingOrder({ order }: { order: DriverOrder }) {
   const { t } = useTranslation('driver');
   return (
     <>
-      <SheetHeading
-        title={formatRelativeDateTime(order.serviceAt)}
-        subtitle={t('upcoming.acceptFrom', { time: formatTime(order.dispatchAt) })}
-        trailing={<Text weight="semibold">{formatCents(order.totalCents)}</Text>}
-      />
+      <View style={styles.heading}>
+        <Text role="heading" weight="semibold" color="accent" style={styles.time}>
+          {formatRelativeDateTime(order.serviceAt)}
+        </Text>
+        <Text weight="semibold">{formatCents(order.totalCents)}</Text>
+      </View>
       <RouteCard pickup={order.pickup.address} dropoff={order.dropoff?.address} />
       <ContactList contacts={listContacts(order)} />
       <OrderInstructions order={order} />
       <OrderLoad order={order} />
+      <DetailLine
+        icon="clock-outline"
+        text={t('upcoming.acceptFrom', { time: formatTime(order.dispatchAt) })}
+      />
     </>
   );
 }
@@ -65,5 +70,7 @@ export function UpcomingScreen() {
 
 const styles = StyleSheet.create({
   order: { gap: spacing.md },
+  heading: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
+  time: { flex: 1 },
   divider: { marginVertical: spacing.sm },
 });

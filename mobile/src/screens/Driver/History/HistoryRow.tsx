@@ -16,26 +16,29 @@ export function HistoryRow({ order }: { order: DriverOrder }) {
   return (
     <View accessible style={styles.row}>
       <OrderTypeTile type={type} isAccented={false} />
-      <View style={styles.texts}>
-        <Text weight="medium" numberOfLines={2}>
-          {(dropoff ?? pickup).address}
-        </Text>
+      <View style={styles.fill}>
+        <View style={styles.firstLine}>
+          <Text weight="medium" numberOfLines={2} style={styles.fill}>
+            {(dropoff ?? pickup).address}
+          </Text>
+          {state === 'completed' ? (
+            <Text weight="semibold" isTabular>
+              {formatCents(order.totalCents)}
+            </Text>
+          ) : (
+            <OrderStateBadge state={state} />
+          )}
+        </View>
         <Text variant="label" color="textSecondary">
           {[time, t(`orderTypeShort.${type}`), order.orderReference].join(' · ')}
         </Text>
       </View>
-      {state === 'completed' ? (
-        <Text weight="semibold" isTabular>
-          {formatCents(order.totalCents)}
-        </Text>
-      ) : (
-        <OrderStateBadge state={state} />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  texts: { flex: 1 },
+  firstLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  fill: { flex: 1 },
 });

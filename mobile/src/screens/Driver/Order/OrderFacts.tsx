@@ -28,25 +28,25 @@ export function OrderInstructions({ order: { contacts } }: { order: DriverOrder 
   );
 }
 
-/** What the driver carries, and from when. */
+/** The order's type, and what the driver carries. */
 export function OrderLoad({ order }: { order: DriverOrder }) {
   const { t } = useTranslation(['driver', 'common']);
-  const { type, state, parcelSize, passengers, tourMinutes, scheduledAt } = order;
+  const { type, parcelSize, passengers, tourMinutes } = order;
   const load = parcelSize
     ? t('order.parcel', { size: parcelSize, weightKg: PARCEL_WEIGHTS_KG[parcelSize] })
     : describeTrip({ passengers, tourMinutes });
   return (
-    <>
-      <DetailLine
-        icon={parcelSize ? 'package-variant-closed' : 'account-outline'}
-        text={`${t(`common:orderType.${type}`)} · ${load}`}
-      />
-      {scheduledAt !== null && state !== 'in_progress' && (
-        <DetailLine
-          icon="clock-outline"
-          text={t('proposal.scheduled', { time: formatRelativeDateTime(scheduledAt) })}
-        />
-      )}
-    </>
+    <DetailLine
+      icon={parcelSize ? 'package-variant-closed' : 'account-outline'}
+      text={`${t(`common:orderType.${type}`)} · ${load}`}
+    />
   );
+}
+
+/** Renders nothing for an immediate order. */
+export function PickupTime({ scheduledAt }: { scheduledAt: string | null }) {
+  const { t } = useTranslation('driver');
+  if (scheduledAt === null) return null;
+  const time = formatRelativeDateTime(scheduledAt);
+  return <DetailLine icon="clock-outline" text={t('proposal.scheduled', { time })} />;
 }

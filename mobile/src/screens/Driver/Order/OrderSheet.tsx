@@ -25,7 +25,7 @@ import { ContactList } from './ContactList';
 import { listContacts } from './contacts';
 import { IncidentDialog } from './IncidentDialog';
 import { type NextState, NextStepButton } from './NextStepButton';
-import { OrderInstructions, OrderLoad } from './OrderFacts';
+import { OrderInstructions, OrderLoad, PickupTime } from './OrderFacts';
 import { OrderHeading } from './OrderHeading';
 import { TourTimer } from './TourTimer';
 import { useSupportContacts } from './useSupportContacts';
@@ -74,6 +74,7 @@ function StepSheet({ order, footer }: { order: DriverOrder; footer: ReactNode })
       <ContactList contacts={listContacts(order).slice(0, 1)} />
       <OrderInstructions order={order} />
       <OrderLoad order={order} />
+      {order.state !== 'in_progress' && <PickupTime scheduledAt={order.scheduledAt} />}
     </Sheet>
   );
 }

@@ -5,14 +5,13 @@ import { SheetHeading } from '@/components/order/SheetHeading';
 import { RouteCard } from '@/components/RouteCard';
 import { Text } from '@/components/Text';
 import type { Proposal } from '@/shift/proposal';
-import { formatRelativeDateTime } from '@/utils/dates';
 import { formatDuration } from '@/utils/format';
 import { formatCents } from '@/utils/money';
 
 import { DetailLine } from '../DetailLine';
 import { ContactList } from '../Order/ContactList';
 import { listContacts } from '../Order/contacts';
-import { OrderInstructions } from '../Order/OrderFacts';
+import { OrderInstructions, PickupTime } from '../Order/OrderFacts';
 import { CountdownBar } from './CountdownBar';
 
 export function ProposalSummary({ proposal }: { proposal: Proposal }) {
@@ -41,12 +40,7 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
         icon="map-marker-distance"
         text={tourMinutes ? t('proposal.roundTrip', { duration: length }) : length}
       />
-      {scheduledAt !== null && (
-        <DetailLine
-          icon="clock-outline"
-          text={t('proposal.scheduled', { time: formatRelativeDateTime(scheduledAt) })}
-        />
-      )}
+      <PickupTime scheduledAt={scheduledAt} />
       {source === 'assignment' && (
         <>
           <ContactList contacts={listContacts(trip).slice(0, 1)} />
