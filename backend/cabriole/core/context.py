@@ -44,8 +44,8 @@ class Context:
         """Commit when the block ends, then publish its queued events; roll back on an exception."""
         async with self.database.create_session.begin() as session:
             yield session
-        for topic, event in session.info.get(PENDING_EVENTS_KEY, ()):
-            await self.events.publish_event(topic, event)
+        if events := session.info.get(PENDING_EVENTS_KEY):
+            await self.events.publish_events(events)
 
     async def close(self) -> None:
         await self.database.close()

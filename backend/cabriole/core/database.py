@@ -3,9 +3,10 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
+from pydantic_core import from_json, to_json
 from sqlalchemy import CursorResult, DateTime, Enum, Executable, MetaData, Text, make_url
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Session
 
 CONNECT_TIMEOUT_S = 5
 POOL_TIMEOUT_S = 10
@@ -41,6 +42,8 @@ class Database:
             "pool_timeout": POOL_TIMEOUT_S,
             # Parameters hold phones and positions, which must stay out of error logs.
             "hide_parameters": True,
+            "json_serializer": lambda value: to_json(value).decode(),
+            "json_deserializer": from_json,
             "connect_args": {"timeout": CONNECT_TIMEOUT_S},
         }
         self.engine = create_async_engine(url, **options)
@@ -53,8 +56,14 @@ class Database:
         self, statement: Executable, parameters: Mapping[str, Any] | None = None
     ) -> CursorResult[Any]:
         """Run one atomic statement in one round trip, without BEGIN and COMMIT."""
-        async with self.autocommit_engine.connect() as connection:
-            return await connection.execute(statement, parameters)
+
+        def execute_statement(_session: Session) -> CursorResult[Any]:
+            with self.autocommit_engine.sync_engine.connect() as connection:
+                return connection.execute(statement, parameters)
+
+        # One greenlet, still on the event loop. AsyncConnection would use three and a task to
+        # connect, execute and close, which costs a quarter more CPU per statement.
+        return await AsyncSession().run_sync(execute_statement)
 
     async def close(self) -> None:
         await self.engine.dispose()

@@ -4,6 +4,7 @@ Apart from positions, an event only says what to fetch again, so that each role'
 stays the one place that decides what that role may see.
 """
 
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
@@ -87,8 +88,16 @@ class EventBus:
         return f"{self.prefix}:events:{topic}"
 
     async def publish_event(self, topic: str, event: Event) -> None:
+        await self.publish_events([(topic, event)])
+
+    async def publish_events(self, events: Iterable[tuple[str, Event]]) -> None:
+        """Send each distinct event once, in one round trip: every copy would cause a refetch."""
+        messages = dict.fromkeys((topic, event.model_dump_json()) for topic, event in events)
+        pipeline = self.redis.pipeline(transaction=False)
+        for topic, message in messages:
+            pipeline.publish(self.get_channel(topic), message)
         try:
-            await self.redis.publish(self.get_channel(topic), event.model_dump_json())
+            await pipeline.execute()
         except RedisError as error:
             logger.warning("publish_failed", error_type=type(error).__name__)
 

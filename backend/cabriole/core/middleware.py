@@ -2,7 +2,7 @@ from secrets import token_hex
 from time import perf_counter
 
 import structlog
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from cabriole.core.error_responses import convert_exception, create_error_response
@@ -11,7 +11,6 @@ from cabriole.core.errors import BodyTooLargeError
 logger = structlog.get_logger()
 
 MAX_BODY_BYTES = 1024 * 1024
-FIXED_HEADERS = [(b"x-content-type-options", b"nosniff")]
 
 
 def check_content_length(scope: Scope) -> None:
@@ -41,8 +40,11 @@ class RequestMiddleware:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                request_id_header = (b"x-request-id", request_id.encode())
-                message["headers"] = [*message["headers"], *FIXED_HEADERS, request_id_header]
+                headers = MutableHeaders(scope=message)
+                headers.append("X-Request-ID", request_id)
+                headers.append("X-Content-Type-Options", "nosniff")
+                # iOS would otherwise keep replies and their bearer tokens on disk after sign-out.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         try:

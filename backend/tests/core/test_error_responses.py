@@ -57,6 +57,12 @@ async def test_each_response_has_its_own_request_id(client):
     assert len({response.headers["X-Request-ID"] for response in responses}) == 2
 
 
+async def test_responses_forbid_caching(create_account):
+    response = await (await create_account("customer")).client.get("/me")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_cors_allows_only_the_configured_origin(client, settings):
     allowed = await client.get("/config", headers={"Origin": settings.web_url})
     other = await client.get("/config", headers={"Origin": "http://other.example.com"})
