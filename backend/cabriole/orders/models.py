@@ -30,6 +30,8 @@ class Order(Base):
         ),
         create_sparse_index("offered_driver_id", unique=True),
         Index("ix_orders_open", "dispatch_at", postgresql_where=OPEN_PREDICATE),
+        # Without it, the board finds the first open order by reading every ended one before it.
+        Index("ix_orders_open_by_service_at", "service_at", "id", postgresql_where=OPEN_PREDICATE),
         Index("ix_orders_open_by_customer", "customer_id", postgresql_where=OPEN_PREDICATE),
         Index(None, "customer_id", "service_at", "id"),
         Index(None, "driver_id", "ended_at", "id"),

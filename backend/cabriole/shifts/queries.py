@@ -111,13 +111,14 @@ async def get_shift(context: Context, driver_id: UUID) -> Shift:
     position = None
     if driver.last_fix_at is not None:
         position = Ping(lat=driver.last_lat, lon=driver.last_lon, at=driver.last_fix_at)
+    figures = driver._asdict() if driver.date else {"date": today}
     is_available = driver.on_duty and active_order is None
     return Shift(
         on_duty=driver.on_duty,
         city_id=driver.city_id,
         vehicle_label=driver.vehicle_label,
         position=position,
-        today=DayFigures.model_validate(driver) if driver.date else DayFigures(date=today),
+        today=DayFigures.model_validate(figures),
         offer=read_offer(offer_row, position) if offer_row and is_available else None,
         active_order=active_order,
         upcoming_orders=[order for order in orders if not order.is_active],

@@ -38,9 +38,6 @@ from cabriole.users.models import User
 
 POSITION_LOSS_THRESHOLD = timedelta(minutes=5)
 
-CustomerUser = aliased(User)
-DriverUser = aliased(User)
-
 IS_DUE = Order.dispatch_at <= bindparam("now")
 HAS_INCIDENT = Order.incident_opened_at.is_not(None)
 HAS_FAILED_HANDOVER = and_(
@@ -80,17 +77,18 @@ QUEUE_CONDITIONS = {
     BoardQueue.UPCOMING: and_(IS_OPEN, ~IS_DUE),
     BoardQueue.PAST: Order.ended_at.is_not(None),
 }
-SELECT_BOARD_ORDERS = (
-    select(
-        *BASE_COLUMNS,
-        Order.city_id,
-        Order.no_driver_at,
-        ATTENTION_REASON,
-        func.concat_ws(" ", CustomerUser.first_name, CustomerUser.last_name).label("customer_name"),
-        DriverUser.first_name.label("driver_first_name"),
-    )
-    .join(CustomerUser, CustomerUser.id == Order.customer_id)
-    .outerjoin(DriverUser, DriverUser.id == Order.driver_id)
+# Subqueries run for the page's rows only, whereas a join would precede the sort and read all users.
+CUSTOMER_NAME = select(func.concat_ws(" ", User.first_name, User.last_name)).where(
+    User.id == Order.customer_id
+)
+DRIVER_FIRST_NAME = select(User.first_name).where(User.id == Order.driver_id)
+SELECT_BOARD_ORDERS = select(
+    *BASE_COLUMNS,
+    Order.city_id,
+    Order.no_driver_at,
+    ATTENTION_REASON,
+    CUSTOMER_NAME.label("customer_name"),
+    DRIVER_FIRST_NAME.label("driver_first_name"),
 )
 SELECT_COUNTS = select(
     *(

@@ -18,12 +18,13 @@ from cabriole.orders.queries import (
     select_orders_with_driver,
 )
 from cabriole.payments.models import Refund
-from cabriole.support.board import ATTENTION_REASON, DriverUser
+from cabriole.support.board import ATTENTION_REASON
 from cabriole.support.edits import list_locked_fields
 from cabriole.support.schemas import SupportOrder, TimelineEntry
 from cabriole.users.models import User
 
 Actor = aliased(User)
+DriverUser = aliased(User)
 
 SELECT_ORDER = select_orders_with_driver(Order, *BILL_COLUMNS, ATTENTION_REASON).where(
     Order.id == bindparam("order_id"), IS_CONFIRMED

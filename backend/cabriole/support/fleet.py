@@ -46,7 +46,9 @@ async def list_fleet_drivers(
         statement = statement.where(Driver.city_id == city_id)
     if is_on_duty_only:
         statement = statement.where(Driver.on_duty)
-    return [FleetDriver.model_validate(row) for row in await context.database.execute(statement)]
+    rows = await context.database.execute(statement)
+    # Validating a Row itself is much slower: it raises for each camelCase alias first.
+    return [FleetDriver.model_validate(row._asdict()) for row in rows]
 
 
 async def get_travel_times(
