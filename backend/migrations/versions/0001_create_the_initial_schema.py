@@ -483,6 +483,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("confirmed_at IS NOT NULL AND ended_at IS NULL"),
     )
     op.create_index(
+        "ix_orders_open_by_service_at",
+        "orders",
+        ["service_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("confirmed_at IS NOT NULL AND ended_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_orders_recipient_phone"),
         "orders",
         ["recipient_phone"],
@@ -718,6 +725,9 @@ def upgrade() -> None:
                 "fee_waived",
                 "authorization_declined",
                 "authorization_renewed",
+                "refund_payment",
+                "retry_bill",
+                "write_off_bill",
                 name="timelineeventkind",
                 native_enum=False,
                 length=40,
@@ -955,6 +965,11 @@ def downgrade() -> None:
         op.f("ix_orders_recipient_phone"),
         table_name="orders",
         postgresql_where=sa.text("recipient_phone IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_orders_open_by_service_at",
+        table_name="orders",
+        postgresql_where=sa.text("confirmed_at IS NOT NULL AND ended_at IS NULL"),
     )
     op.drop_index(
         "ix_orders_open_by_customer",
