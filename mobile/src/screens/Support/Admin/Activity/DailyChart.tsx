@@ -12,7 +12,7 @@ import type { Metric } from './metrics';
 const HEIGHT = 168;
 const PLOT_TOP = spacing.sm;
 const PLOT_BOTTOM = HEIGHT - spacing.xxl;
-/** Upper estimate, at the caption's font size. */
+/** Width of a digit at the caption's font size. */
 const CHARACTER_WIDTH = 8;
 const DATE_LABEL_SPACING = 88;
 const MAX_BAR_WIDTH = 36;
@@ -40,7 +40,7 @@ export function DailyChart({
   const ticks = calculateTicks(Math.max(...values.map((value) => value ?? 0)), metric.minTickStep);
   const formatTick = metric.formatTick ?? metric.formatValue;
   const tickLength = Math.max(...ticks.map((tick) => formatTick(tick).length));
-  const plotLeft = tickLength * CHARACTER_WIDTH + spacing.sm;
+  const plotLeft = tickLength * CHARACTER_WIDTH + spacing.lg;
   const columnWidth = (width - plotLeft) / days.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.7);
   // Independent of `plotLeft`, so that charts of equal width label the same days.
