@@ -1,15 +1,14 @@
 import tomllib
 from dataclasses import dataclass
 from datetime import datetime
-from decimal import Decimal
 from functools import cache
 from pathlib import Path
 
 from babel.dates import format_datetime
-from babel.numbers import format_currency
 
 from cabriole.core.clock import PARIS_TIME_ZONE
 from cabriole.core.enums import Language
+from cabriole.core.money import format_cents
 
 LOCALE_DIRECTORY = Path(__file__).parent / "locales"
 
@@ -21,7 +20,7 @@ class Catalog:
     tables: dict[str, dict[str, str]]
 
     def format_cents(self, cents: int) -> str:
-        return format_currency(Decimal(cents) / 100, "EUR", locale=self.tables["common"]["locale"])
+        return format_cents(cents, self.tables["common"]["locale"])
 
     def format_instant(self, instant: datetime) -> str:
         common = self.tables["common"]

@@ -15,6 +15,7 @@ from cabriole.core.enums import Language
 from cabriole.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from cabriole.core.settings import Settings
 from cabriole.customers.models import Customer
+from cabriole.customers.schemas import ProfileCard
 from cabriole.payments.errors import (
     CardDeclinedError,
     CardSetupIncompleteError,
@@ -22,7 +23,7 @@ from cabriole.payments.errors import (
 )
 from cabriole.payments.leases import claim_due_rows, clear_schedule, get_lease_end, process_rows
 from cabriole.payments.models import UNPAID_STATUSES, Bill, BillStatus, CardSetup
-from cabriole.payments.schemas import CardSetupView, SavedCardView
+from cabriole.payments.schemas import CardSetupView
 from cabriole.payments.tokens import cancel_token_deletion, queue_token_deletion
 from cabriole.users.models import User
 
@@ -61,7 +62,7 @@ async def create_card_setup(
     return CardSetupView(id=setup.id, url=url)
 
 
-async def lock_customer(session: AsyncSession, customer_id: UUID) -> Customer:
+async def lock_customer_card(session: AsyncSession, customer_id: UUID) -> Customer:
     return await session.get_one(
         Customer, customer_id, with_for_update={"key_share": True}, populate_existing=True
     )
@@ -69,7 +70,7 @@ async def lock_customer(session: AsyncSession, customer_id: UUID) -> Customer:
 
 async def replace_card(session: AsyncSession, customer_id: UUID, card: SavedCard | None) -> None:
     """Store or remove the card. The old token is deleted once no authorization needs it."""
-    customer = await lock_customer(session, customer_id)
+    customer = await lock_customer_card(session, customer_id)
     if customer.payment_token is not None:
         await queue_token_deletion(session, customer_id, customer.payment_token)
     if card is None:
@@ -102,7 +103,7 @@ async def is_setup_obsolete(session: AsyncSession, setup: CardSetup) -> bool:
 
 async def record_setup_result(context: Context, setup: CardSetup, result: CardSetupResult) -> None:
     async with context.begin_transaction() as session:
-        customer = await lock_customer(session, setup.customer_id)
+        customer = await lock_customer_card(session, setup.customer_id)
         setup = await session.get_one(CardSetup, setup.id)
         if setup.status is not Outcome.PENDING:
             return
@@ -127,7 +128,7 @@ async def synchronize_setup(context: Context, setup: CardSetup) -> bool:
     return True
 
 
-async def complete_card_setup(context: Context, customer_id: UUID, setup_id: UUID) -> SavedCardView:
+async def complete_card_setup(context: Context, customer_id: UUID, setup_id: UUID) -> ProfileCard:
     async with context.begin_transaction() as session:
         setup = await session.get(CardSetup, setup_id)
     if setup is None or setup.customer_id != customer_id:
@@ -142,7 +143,7 @@ async def complete_card_setup(context: Context, customer_id: UUID, setup_id: UUI
         if (await session.get_one(CardSetup, setup_id)).status is Outcome.FAILED:
             raise CardDeclinedError(f"Card setup {setup_id} was declined or has expired")
         customer = await session.get_one(Customer, customer_id)
-    return SavedCardView(brand=customer.card_brand, last4=customer.card_last4)
+    return ProfileCard(brand=customer.card_brand, last4=customer.card_last4)
 
 
 async def reconcile_card_setups(context: Context) -> None:

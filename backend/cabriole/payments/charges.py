@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cabriole.adapters.payment_gateway import GatewayPaymentStatus
 from cabriole.core.clock import get_current_time
 from cabriole.core.context import Context
+from cabriole.core.errors import NotFoundError
 from cabriole.core.events import STAFF_TOPIC, OrderChangedEvent, get_user_topic, queue_event
 from cabriole.customers.models import Customer
 from cabriole.notifications.messages import PaymentFailedMessage
@@ -28,14 +29,21 @@ from cabriole.receipts.service import issue_receipt
 MAX_PAYMENTS_PER_ATTEMPT = 2
 
 
-async def lock_bill(session: AsyncSession, order_id: UUID) -> Bill | None:
-    return await session.get(Bill, order_id, with_for_update={"key_share": True})
+def create_bill_not_found_error(order_id: UUID) -> NotFoundError:
+    return NotFoundError(f"Order {order_id} does not exist")
+
+
+async def lock_bill(session: AsyncSession, order_id: UUID) -> Bill:
+    bill = await session.get(Bill, order_id, with_for_update={"key_share": True})
+    if bill is None:
+        raise create_bill_not_found_error(order_id)
+    return bill
 
 
 async def lock_leased_bill(session: AsyncSession, claimed_bill: Bill) -> Bill | None:
     """Return None when the bill has been settled or claimed again since `claimed_bill` was read."""
     bill = await lock_bill(session, claimed_bill.order_id)
-    return bill if bill and bill.locked_until == claimed_bill.locked_until else None
+    return bill if bill.locked_until == claimed_bill.locked_until else None
 
 
 def queue_bill_events(session: AsyncSession, bill: Bill) -> None:

@@ -1,4 +1,4 @@
-"""What support sees of a bill, and does about an unpaid one."""
+"""Reading a bill's payments and receipts, and support's actions on an unpaid bill."""
 
 from uuid import UUID
 
@@ -6,12 +6,18 @@ from sqlalchemy import and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cabriole.audit.service import record_staff_action
+from cabriole.auth.dependencies import Principal
 from cabriole.core.clock import get_current_time
 from cabriole.core.context import Context
-from cabriole.core.errors import NotFoundError
+from cabriole.core.enums import Role
 from cabriole.core.pagination import SortKey, paginate_statement, split_page
 from cabriole.core.schemas import Page
-from cabriole.payments.charges import charge_bill, lock_bill, queue_bill_events
+from cabriole.payments.charges import (
+    charge_bill,
+    create_bill_not_found_error,
+    lock_bill,
+    queue_bill_events,
+)
 from cabriole.payments.errors import BillNotUnpaidError, ChargeInProgressError
 from cabriole.payments.leases import STALLED_DEFERRAL_COUNT, get_lease_end, has_lease, process_row
 from cabriole.payments.models import UNPAID_STATUSES, Bill, BillStatus, Payment, Refund
@@ -23,6 +29,8 @@ from cabriole.payments.schemas import (
     RefundView,
     UnpaidBillView,
 )
+from cabriole.receipts.schemas import ReceiptView
+from cabriole.receipts.service import list_readable_receipts
 from cabriole.users.models import User
 
 HAS_FAILED = Bill.first_failed_at.is_not(None)
@@ -44,7 +52,7 @@ async def get_order_payments(context: Context, order_id: UUID) -> OrderPaymentsV
     async with context.begin_transaction() as session:
         bill = await session.get(Bill, order_id)
         if bill is None:
-            raise NotFoundError(f"Order {order_id} does not exist")
+            raise create_bill_not_found_error(order_id)
         payments = await session.scalars(
             select(Payment).where(Payment.order_id == order_id).order_by(Payment.created_at)
         )
@@ -57,6 +65,18 @@ async def get_order_payments(context: Context, order_id: UUID) -> OrderPaymentsV
             refunds=[RefundView.model_validate(refund) for refund in refunds],
             refundable_cents=await get_refundable_cents(session, bill),
         )
+
+
+async def list_order_receipts(
+    context: Context, reader: Principal, order_id: UUID
+) -> list[ReceiptView]:
+    async with context.begin_transaction() as session:
+        customer_id = await session.scalar(
+            select(Bill.customer_id).where(Bill.order_id == order_id)
+        )
+        if customer_id is None or (reader.role is Role.CUSTOMER and customer_id != reader.id):
+            raise create_bill_not_found_error(order_id)
+        return await list_readable_receipts(session, reader, order_id)
 
 
 async def list_unpaid_bills(
@@ -83,8 +103,6 @@ async def list_unpaid_bills(
 
 async def lock_unpaid_bill(session: AsyncSession, order_id: UUID) -> Bill:
     bill = await lock_bill(session, order_id)
-    if bill is None:
-        raise NotFoundError(f"Order {order_id} does not exist")
     if bill.status not in UNPAID_STATUSES:
         raise BillNotUnpaidError(f"The bill of order {order_id} is {bill.status}")
     return bill

@@ -107,7 +107,7 @@ async def process_row(
 async def process_rows(
     context: Context, rows: Sequence[Row], process: Callable[[Context, Row], Awaitable[bool]]
 ) -> None:
-    """Process `rows` concurrently. An exception is raised only once every row has had its turn."""
+    """Process `rows` concurrently. An exception is raised only after all of them have finished."""
     results = await asyncio.gather(
         *(process_row(context, row, process) for row in rows), return_exceptions=True
     )

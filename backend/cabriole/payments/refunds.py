@@ -10,7 +10,7 @@ from cabriole.adapters.payment_gateway import DuplicateIdError, GatewayRefusedEr
 from cabriole.audit.service import record_staff_action
 from cabriole.core.clock import get_current_time
 from cabriole.core.context import Context
-from cabriole.core.errors import FieldErrorCode, NotFoundError
+from cabriole.core.errors import FieldErrorCode
 from cabriole.payments.charges import find_adopted_payment, lock_bill, queue_bill_events
 from cabriole.payments.errors import RefundIdReusedError, RefundTooLargeError
 from cabriole.payments.leases import (
@@ -38,7 +38,7 @@ async def record_refund_result(context: Context, refund: Refund, outcome: Outcom
     async with context.begin_transaction() as session:
         bill = await lock_bill(session, refund.order_id)
         refund = await session.get_one(Refund, refund.id)
-        if bill is None or refund.status is not Outcome.PENDING:
+        if refund.status is not Outcome.PENDING:
             return
         refund.status = outcome
         clear_schedule(refund)
@@ -76,8 +76,6 @@ async def insert_refund(
 ) -> Refund | None:
     """Return the new refund under a lease, or None when `request.id` is already stored."""
     bill = await lock_bill(session, order_id)
-    if bill is None:
-        raise NotFoundError(f"Order {order_id} does not exist")
     if await session.get(Refund, request.id) is not None:
         return None
     payment = await find_adopted_payment(session, order_id)

@@ -9,6 +9,7 @@ from cabriole.core.context import AppContext
 from cabriole.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from cabriole.core.rate_limits import RateLimit
 from cabriole.core.schemas import Page
+from cabriole.customers.schemas import ProfileCard
 from cabriole.payments import cards, collection, refunds
 from cabriole.payments.models import BillStatus
 from cabriole.payments.schemas import (
@@ -18,10 +19,11 @@ from cabriole.payments.schemas import (
     OrderPaymentsView,
     RefundRequest,
     RefundView,
-    SavedCardView,
     UnpaidBillView,
     WriteOffRequest,
 )
+from cabriole.receipts.router import ReceiptReader
+from cabriole.receipts.schemas import ReceiptView
 
 # Keeps an account from being used to test stolen card numbers.
 CARD_SETUP_LIMIT = RateLimit("card_setup", limits.parse("20/hour"))
@@ -41,7 +43,7 @@ async def create_card_setup(
 @router.post("/me/card/setups/{setup_id}/complete")
 async def complete_card_setup(
     context: AppContext, customer: CurrentCustomer, setup_id: UUID
-) -> SavedCardView:
+) -> ProfileCard:
     await context.rate_limiter.enforce_limit(CARD_COMPLETION_LIMIT, customer.id)
     return await cards.complete_card_setup(context, customer.id, setup_id)
 
@@ -82,3 +84,11 @@ async def write_off_bill(
     context: AppContext, staff: CurrentStaff, order_id: UUID, body: WriteOffRequest
 ) -> BillView:
     return await collection.write_off_bill(context, staff.id, order_id, body.reason)
+
+
+@router.get("/orders/{order_id}/receipts")
+async def list_order_receipts(
+    context: AppContext, reader: ReceiptReader, order_id: UUID
+) -> list[ReceiptView]:
+    """List the order's receipt, then its credit notes."""
+    return await collection.list_order_receipts(context, reader, order_id)

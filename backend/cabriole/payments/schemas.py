@@ -19,11 +19,6 @@ class CardSetupView(ApiModel):
     url: str
 
 
-class SavedCardView(ApiModel):
-    brand: str | None
-    last4: str | None
-
-
 class BillView(ApiModel):
     order_id: UUID
     order_reference: str

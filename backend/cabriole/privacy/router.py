@@ -2,6 +2,7 @@ from fastapi import APIRouter, Response
 
 from cabriole.auth.dependencies import CurrentCustomer
 from cabriole.core.context import AppContext
+from cabriole.core.downloads import create_download_headers
 from cabriole.privacy import deletion, export
 from cabriole.privacy.schemas import PersonalData
 
@@ -12,8 +13,7 @@ router = APIRouter(tags=["privacy"])
 async def export_personal_data(
     context: AppContext, customer: CurrentCustomer, response: Response
 ) -> PersonalData:
-    response.headers["Content-Disposition"] = 'attachment; filename="cabriole.json"'
-    response.headers["Cache-Control"] = "no-store"
+    response.headers.update(create_download_headers("cabriole.json"))
     return await export.export_personal_data(context, customer.id)
 
 

@@ -10,8 +10,8 @@ from sqlalchemy import select
 from cabriole.core.clock import get_paris_date, get_paris_midnight
 from cabriole.core.context import Context
 from cabriole.core.pagination import SortKey, paginate_statement, split_page
+from cabriole.receipts.labels import FRENCH
 from cabriole.receipts.models import Receipt, ReceiptKind
-from cabriole.receipts.wording import FRENCH
 
 BATCH_SIZE = 500
 BYTE_ORDER_MARK = "\ufeff"

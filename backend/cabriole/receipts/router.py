@@ -10,6 +10,7 @@ from fastapi.responses import StreamingResponse
 from cabriole.audit.service import record_staff_action
 from cabriole.auth.dependencies import CurrentAdmin, Principal, RoleGuard
 from cabriole.core.context import AppContext
+from cabriole.core.downloads import create_download_headers
 from cabriole.core.enums import STAFF_ROLES, Role
 from cabriole.core.errors import FieldErrorCode, InvalidInputError
 from cabriole.core.rate_limits import RateLimit
@@ -17,7 +18,6 @@ from cabriole.core.schemas import MAX_YEAR, MIN_YEAR
 from cabriole.receipts import service
 from cabriole.receipts.export import stream_receipts_csv
 from cabriole.receipts.pdf import render_receipt
-from cabriole.receipts.schemas import ReceiptView
 
 PDF_LIMIT = RateLimit("receipt_pdf", limits.parse("60/minute"))
 MIN_DAY = date(MIN_YEAR, 1, 1)
@@ -30,21 +30,6 @@ router = APIRouter(tags=["receipts"])
 
 def describe_file(media_type: str) -> dict[int | str, dict[str, Any]]:
     return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
-
-
-def create_download_headers(filename: str) -> dict[str, str]:
-    return {
-        "Content-Disposition": f'attachment; filename="{filename}"',
-        "Cache-Control": "no-store",
-    }
-
-
-@router.get("/orders/{order_id}/receipts")
-async def list_order_receipts(
-    context: AppContext, reader: ReceiptReader, order_id: UUID
-) -> list[ReceiptView]:
-    """List the order's receipt, then its credit notes; none when the caller may not read them."""
-    return await service.list_order_receipts(context, reader, order_id)
 
 
 @router.get("/receipts/{receipt_id}/pdf", responses=describe_file("application/pdf"))

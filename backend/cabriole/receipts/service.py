@@ -122,16 +122,15 @@ def match_readable_receipts(reader: Principal) -> ColumnElement[bool]:
     return Receipt.customer_id == reader.id
 
 
-async def list_order_receipts(
-    context: Context, reader: Principal, order_id: UUID
+async def list_readable_receipts(
+    session: AsyncSession, reader: Principal, order_id: UUID
 ) -> list[ReceiptView]:
-    async with context.begin_transaction() as session:
-        receipts = await session.scalars(
-            select(Receipt)
-            .where(Receipt.order_id == order_id, match_readable_receipts(reader))
-            .order_by(Receipt.credited_number.nulls_first(), Receipt.number)
-        )
-        return [ReceiptView.model_validate(receipt) for receipt in receipts]
+    receipts = await session.scalars(
+        select(Receipt)
+        .where(Receipt.order_id == order_id, match_readable_receipts(reader))
+        .order_by(Receipt.credited_number.nulls_first(), Receipt.number)
+    )
+    return [ReceiptView.model_validate(receipt) for receipt in receipts]
 
 
 async def get_receipt(context: Context, reader: Principal, receipt_id: UUID) -> Receipt:

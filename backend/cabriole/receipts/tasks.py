@@ -1,6 +1,7 @@
 import asyncio
 
-from sqlalchemy import delete, select
+import structlog
+from sqlalchemy import delete, func, select
 
 from cabriole.core.context import Context
 from cabriole.core.jobs import Job, Queue
@@ -8,6 +9,8 @@ from cabriole.notifications.messages import Attachment, CreditNoteMessage, Recei
 from cabriole.notifications.service import notify_user
 from cabriole.receipts.models import Receipt, ReceiptKind, UnsentReceipt
 from cabriole.receipts.pdf import render_receipt
+
+logger = structlog.get_logger()
 
 BATCH_SIZE = 20
 
@@ -18,7 +21,8 @@ async def email_receipts(context: Context) -> None:
         receipts = await session.scalars(
             select(Receipt)
             .join(UnsentReceipt)
-            .order_by(Receipt.issued_at)
+            # In a fixed order, receipts that fail to render could fill every batch.
+            .order_by(func.random())
             .limit(BATCH_SIZE)
             .with_for_update(of=UnsentReceipt, skip_locked=True)
         )
@@ -29,7 +33,11 @@ async def email_receipts(context: Context) -> None:
                 number=receipt.number,
                 amount_cents=receipt.total_cents,
             )
-            content = await asyncio.to_thread(render_receipt, receipt)
+            try:
+                content = await asyncio.to_thread(render_receipt, receipt)
+            except Exception as error:
+                logger.error("receipt_rendering_failed", number=receipt.number, exc_info=error)
+                continue
             attachment = Attachment(receipt.filename, content)
             await notify_user(session, receipt.customer_id, message, attachment)
             await session.execute(

@@ -155,6 +155,9 @@ class Payer:
         path = f"/support/bills/{order['id']}/write-off"
         return await self.support.client.post(path, json={"reason": "Customer unreachable"})
 
+    async def delete_account(self):
+        read_body(await self.customer.client.delete("/me"))
+
     async def get_payments(self, order):
         return await get_json(self.support, f"/support/orders/{order['id']}/payments")
 

@@ -4,10 +4,6 @@ from cabriole.audit.models import StaffAction
 from tests.scenarios import read_body
 
 
-async def delete_account(payer):
-    read_body(await payer.customer.client.delete("/me"))
-
-
 async def list_refunds(payer, order):
     refunds = (await payer.get_payments(order))["refunds"]
     return [(refund["amountCents"], refund["reason"]) for refund in refunds]
@@ -19,7 +15,7 @@ async def test_deletion_erases_the_refund_reasons_of_that_customer_only(create_p
     read_body(await payer.refund_order(order, 300))
     read_body(await other_payer.refund_order(other_order, 200))
 
-    await delete_account(payer)
+    await payer.delete_account()
 
     assert await list_refunds(payer, order) == [(300, "")]
     assert await list_refunds(other_payer, other_order) == [(200, "Late")]
@@ -30,7 +26,7 @@ async def test_deletion_erases_the_write_off_reason(failing_payer, context):
     await failing_payer.exhaust_retries()
     read_body(await failing_payer.write_off_bill(order))
 
-    await delete_account(failing_payer)
+    await failing_payer.delete_account()
 
     details = await context.database.execute(
         select(StaffAction.details).where(StaffAction.action == "write_off_bill")

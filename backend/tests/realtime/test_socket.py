@@ -7,6 +7,7 @@ from contextlib import AsyncExitStack
 import pytest
 from websockets import ConnectionClosed, connect
 
+from cabriole.realtime import router
 from cabriole.realtime.hub import READY_MESSAGE, MessageQueue, enqueue_message
 from tests.scenarios import send_ping, start_duty
 
@@ -130,3 +131,20 @@ def test_backlog_of_a_slow_client_becomes_a_refetch():
         enqueue_message(queue, message)
 
     assert (queue.get_nowait(), queue.empty()) == (READY_MESSAGE, True)
+
+
+async def test_socket_without_credentials_is_closed_after_the_timeout(server_url, monkeypatch):
+    monkeypatch.setattr(router, "AUTHENTICATION_TIMEOUT_S", 0)
+
+    async with connect(f"ws{server_url[4:]}/ws", proxy=None) as socket:
+        assert await receive_close_code(socket) == router.CloseCode.POLICY_VIOLATION
+
+
+async def test_socket_beyond_the_limit_per_user_is_refused(create_account, subscribe, open_socket):
+    customer = await create_account("customer")
+    for _ in range(router.MAX_SOCKETS_PER_USER):
+        await subscribe(customer)
+
+    socket = await open_socket(json.dumps({"accessToken": customer.token}))
+
+    assert await receive_close_code(socket) == router.CloseCode.TRY_AGAIN_LATER

@@ -8,12 +8,12 @@ from cabriole.receipts import export
 
 @pytest.fixture
 def request_export(create_payer, create_account):
-    async def request(first_day="2027-03-01", last_day="2027-03-01"):
+    async def request_period(first_day="2027-03-01", last_day="2027-03-01"):
         admin = await create_account("admin")
         parameters = {"from": first_day, "to": last_day}
         return await admin.client.get("/admin/receipts/export", params=parameters)
 
-    return request
+    return request_period
 
 
 def read_rows(response):

@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from cabriole.receipts import tasks
 from cabriole.receipts.models import ReceiptKind
 from cabriole.receipts.service import allocate_number
 from cabriole.receipts.tasks import email_receipts
@@ -80,3 +81,24 @@ async def test_each_document_is_emailed_once_with_its_pdf(payer, context, read_o
         ("credit_note", "A-2027-000001.pdf", b"%PDF-"),
         ("receipt", "F-2027-000001.pdf", b"%PDF-"),
     ]
+
+
+async def test_rendering_failure_delays_only_that_receipt(payer, context, read_outbox, monkeypatch):
+    async def list_filenames():
+        return {email.attachment_filename for email in await read_outbox()} - {None}
+
+    def render_second_receipt_only(receipt):
+        if receipt.number.endswith("1"):
+            raise ValueError("Rendering failed")
+        return b"%PDF-"
+
+    for _ in range(2):
+        await payer.complete_ride()
+    with monkeypatch.context() as patch:
+        patch.setattr(tasks, "render_receipt", render_second_receipt_only)
+        await email_receipts(context)
+    assert await list_filenames() == {"F-2027-000002.pdf"}
+
+    await email_receipts(context)
+
+    assert await list_filenames() == {"F-2027-000001.pdf", "F-2027-000002.pdf"}

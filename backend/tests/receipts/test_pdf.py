@@ -5,9 +5,9 @@ from fpdf import FPDF
 
 from cabriole.core.enums import Language, OrderType
 from cabriole.pricing.schemas import PriceLineKind
+from cabriole.receipts.labels import LABELS_BY_LANGUAGE
 from cabriole.receipts.models import Receipt, ReceiptKind
 from cabriole.receipts.pdf import render_receipt
-from cabriole.receipts.wording import WORDINGS
 
 A4_HEIGHT_MM = 297
 RECEIPT_FIELDS = {
@@ -42,12 +42,12 @@ def render_texts(monkeypatch):
         draw_cell(pdf, width, height, text, **options)
         bottoms_by_text[text] = pdf.y
 
-    def render(**fields):
+    def render_with_fields(**fields):
         assert render_receipt(Receipt(**{**RECEIPT_FIELDS, **fields})).startswith(b"%PDF-")
         return bottoms_by_text
 
     monkeypatch.setattr(FPDF, "multi_cell", record_cell)
-    return render
+    return render_with_fields
 
 
 def test_receipt_has_every_legal_mention(render_texts):
@@ -107,5 +107,5 @@ def test_longest_receipt_fits_on_the_page(render_texts):
 
 @pytest.mark.parametrize("language", Language)
 def test_every_line_and_order_type_has_a_label(language):
-    assert set(WORDINGS[language].lines) == set(PriceLineKind)
-    assert set(WORDINGS[language].order_types) == set(OrderType)
+    assert set(LABELS_BY_LANGUAGE[language].lines) == set(PriceLineKind)
+    assert set(LABELS_BY_LANGUAGE[language].order_types) == set(OrderType)

@@ -23,10 +23,10 @@ async def hyperswitch_url(processor):
 async def create_hyperswitch(hyperswitch_url):
     gateways = []
 
-    def create(base_url=hyperswitch_url, api_key=API_KEY, **options):
+    def create_with_options(base_url=hyperswitch_url, api_key=API_KEY, **options):
         gateways.append(HyperswitchPaymentGateway(base_url, api_key, **options))
         return gateways[-1]
 
-    yield create
+    yield create_with_options
     for gateway in gateways:
         await gateway.aclose()

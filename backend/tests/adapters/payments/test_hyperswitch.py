@@ -17,11 +17,11 @@ from dev.gateway.cards import APPROVED_CARD
 
 @pytest.fixture
 def stub_reply(create_hyperswitch):
-    def stub(status_code=200, **content):
+    def create_stubbed_gateway(status_code=200, **content):
         transport = httpx.MockTransport(lambda _request: httpx.Response(status_code, **content))
         return create_hyperswitch(transport=transport)
 
-    return stub
+    return create_stubbed_gateway
 
 
 @pytest.fixture
@@ -108,11 +108,11 @@ async def test_wrong_api_key_is_not_a_decline(create_hyperswitch):
 async def test_read_back_forces_a_synchronization(create_hyperswitch):
     requests = []
 
-    def reply(request):
+    def handle_request(request):
         requests.append(request)
         return httpx.Response(200, json={"status": "processing"})
 
-    await create_hyperswitch(transport=httpx.MockTransport(reply)).get_payment(uuid4())
+    await create_hyperswitch(transport=httpx.MockTransport(handle_request)).get_payment(uuid4())
 
     assert requests[0].url.params["force_sync"] == "true"
 

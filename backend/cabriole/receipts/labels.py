@@ -8,7 +8,7 @@ from cabriole.receipts.models import ReceiptKind
 
 
 @dataclass(frozen=True)
-class Wording:
+class Labels:
     locale: str
     titles: dict[ReceiptKind, str]
     total_captions: dict[ReceiptKind, str]
@@ -32,7 +32,7 @@ class Wording:
     thanks: str
 
 
-FRENCH = Wording(
+FRENCH = Labels(
     locale="fr_FR",
     titles={ReceiptKind.RECEIPT: "Reçu", ReceiptKind.CREDIT_NOTE: "Avoir"},
     total_captions={
@@ -78,7 +78,7 @@ FRENCH = Wording(
     thanks="Merci d’avoir choisi le vélo-taxi électrique.",
 )
 
-ENGLISH = Wording(
+ENGLISH = Labels(
     locale="en_GB",
     titles={ReceiptKind.RECEIPT: "Receipt", ReceiptKind.CREDIT_NOTE: "Credit note"},
     total_captions={
@@ -124,4 +124,4 @@ ENGLISH = Wording(
     thanks="Thank you for choosing an electric pedicab.",
 )
 
-WORDINGS = {Language.FRENCH: FRENCH, Language.ENGLISH: ENGLISH}
+LABELS_BY_LANGUAGE = {Language.FRENCH: FRENCH, Language.ENGLISH: ENGLISH}
