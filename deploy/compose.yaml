@@ -41,11 +41,19 @@ x-celery-environment: &celery-environment
   HEARTBEAT_PATH: /home/cabriole/heartbeat
 
 services:
+  check-settings:
+    <<: *server
+    command: python -m cabriole.production_settings
+    restart: 'no'
+    depends_on: {}
+
   migrate:
     <<: *server
     command: alembic upgrade head
     restart: 'no'
     depends_on:
+      check-settings:
+        condition: service_completed_successfully
       postgres:
         condition: service_healthy
 

@@ -1,6 +1,7 @@
 """The settings of a real deployment, checked before anything starts."""
 
 import re
+import sys
 from email.utils import parseaddr
 from pathlib import Path
 from typing import Annotated
@@ -15,6 +16,7 @@ from pydantic import (
     validate_email,
 )
 from pydantic_settings import SettingsConfigDict
+from uvicorn.config import STARTUP_FAILURE
 
 from cabriole.core.schemas import Phone
 from cabriole.core.settings import Settings
@@ -22,7 +24,6 @@ from cabriole.core.settings import Settings
 PLACEHOLDER_PATTERN = re.compile(
     r"change[-_ ]?me|replace[-_ ]?me|placeholder|^(todo|xxx+|\.\.\.|<[^@]*>)$", re.IGNORECASE
 )
-MAX_PORT = 65_535
 HTTP_SCHEMES = ("http", "https")
 SCHEMES_BY_SETTING = {
     "database_url": ("postgresql", "postgres", "postgresql+asyncpg"),
@@ -58,6 +59,8 @@ class ProductionSettings(Settings):
     mail_from: Annotated[str, AfterValidator(check_sender)]
     operator_siret: Annotated[str, AfterValidator(check_siret)]
 
+    # The server does not read it, but the Compose file builds it into the web console.
+    api_url: str
     hyperswitch_url: str
     hyperswitch_api_key: SecretStr
     osrm_url: str
@@ -83,13 +86,6 @@ class ProductionSettings(Settings):
             raise ValueError(f"must start with {schemes[0]}://")
         return url
 
-    @field_validator("database_pool_size", "smtp_port")
-    @classmethod
-    def check_range(cls, number: int) -> int:
-        if not 1 <= number <= MAX_PORT:
-            raise ValueError(f"must be between 1 and {MAX_PORT}")
-        return number
-
     @field_validator("cors_origins")
     @classmethod
     def check_origins(cls, origins: list[str]) -> list[str]:
@@ -107,4 +103,10 @@ def load_production_settings() -> ProductionSettings:
             f"  {str(detail['loc'][0]).upper()}: {detail['msg'].removeprefix('Value error, ')}"
             for detail in error.errors()
         ]
-        raise SystemExit("\n".join(["Cannot start; fix these settings:", *lines])) from None
+        sys.stderr.write("\n".join(["Cannot start; fix these settings:", *lines, ""]))
+        # With several workers, uvicorn restarts one that exits with any other code, without end.
+        raise SystemExit(STARTUP_FAILURE) from None
+
+
+if __name__ == "__main__":
+    load_production_settings()

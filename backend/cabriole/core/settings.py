@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import BeforeValidator, SecretStr
+from pydantic import BeforeValidator, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, NoDecode
 
 
@@ -15,14 +15,13 @@ class Settings(BaseSettings):
 
     database_url: str
     # Each process opens two pools of this size: one for transactions, one for single statements.
-    database_pool_size: int = 8
+    database_pool_size: PositiveInt = 8
     redis_url: str
     # Prefixes keys and channels; pub/sub ignores the Redis database number.
     redis_prefix: str = "cabriole"
     # Keys the digests of one-time codes, which are too short to be stored as plain hashes.
     secret_key: SecretStr
 
-    api_url: str
     web_url: str
     cors_origins: Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
     map_style_url: str | None = None
@@ -30,7 +29,7 @@ class Settings(BaseSettings):
     support_phone: str
 
     smtp_host: str
-    smtp_port: int = 587
+    smtp_port: Annotated[int, Field(ge=1, le=65_535)] = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")

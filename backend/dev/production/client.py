@@ -13,11 +13,13 @@ RETRY_INTERVAL_S = 1
 REQUEST_TIMEOUT_S = 60
 # Exceeds the 90 s lease that a killed process leaves on a confirmation.
 RETRY_TIMEOUT_S = 240
-TRANSIENT_CODES = (
-    "confirmation_in_progress",
-    "payment_unavailable",
-    "price_unavailable",
-    "service_unavailable",
+TRANSIENT_CODES = frozenset(
+    {
+        "confirmation_in_progress",
+        "payment_unavailable",
+        "price_unavailable",
+        "service_unavailable",
+    }
 )
 
 
@@ -31,6 +33,7 @@ class RequestRefusedError(Exception):
 class ApiClient:
     http_client: AsyncClient
     token: str | None = None
+    transient_codes: frozenset[str] = TRANSIENT_CODES
     retry_counts: Counter[str] = field(default_factory=Counter)
 
     @property
@@ -52,7 +55,7 @@ class ApiClient:
                     if response.is_success:
                         return reply
                     code = response.json()["code"]
-                    if code not in TRANSIENT_CODES:
+                    if code not in self.transient_codes:
                         raise RequestRefusedError(f"{method} {path}", code, response.text)
                 self.retry_counts[code] += 1
                 await asyncio.sleep(RETRY_INTERVAL_S)

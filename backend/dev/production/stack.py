@@ -141,7 +141,7 @@ class ProductionStack:
         async with asyncio.TaskGroup() as group:
             group.create_task(self.gateway.start())
             group.create_task(self.geo_server.start())
-            for name in ("migrate", "seed"):
+            for name in ("check-settings", "migrate", "seed"):
                 await self.create_service(name).run_to_completion()
             for service in self.services.values():
                 group.create_task(service.start())

@@ -27,11 +27,11 @@ async def stack(tmp_path_factory, private_redis):
 
 
 @pytest.fixture(scope="module")
-async def anonymous(stack):
+async def anonymous_client(stack):
     async with open_api_client(stack.api_url) as client:
         yield client
 
 
 @pytest.fixture(scope="module")
-async def admin(stack, anonymous):
-    return await create_first_admin(stack, anonymous)
+async def admin(stack, anonymous_client):
+    return await create_first_admin(stack, anonymous_client)

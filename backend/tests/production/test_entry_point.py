@@ -34,12 +34,12 @@ class Ride:
 
 
 @pytest.fixture(scope="module")
-async def ride(stack, anonymous, admin):
+async def ride(stack, anonymous_client, admin):
     """A ride from an empty database to its completion, with no operator's assignment."""
-    cities = await anonymous.send_request("GET", "/cities")
+    cities = await anonymous_client.send_request("GET", "/cities")
     [city_id] = [city["id"] for city in cities if city["name"] == "Lyon"]
     driver = await accounts.invite_driver(stack, admin, DRIVER_EMAIL, city_id)
-    customer = await accounts.sign_up_customer(stack, anonymous, CUSTOMER_EMAIL)
+    customer = await accounts.sign_up_customer(stack, anonymous_client, CUSTOMER_EMAIL)
     await customer.send_request(
         "GET", "/geo/search?q=Bellecour&lat={lat}&lon={lon}".format(**PICKUP)
     )
@@ -55,7 +55,7 @@ async def ride(stack, anonymous, admin):
     await driver.send_request("POST", f"/driver/offers/{order['id']}/accept")
     link = await customer.send_request("POST", f"{path}/tracking-links", {})
     tracking_token = link["url"].rpartition("/")[2]
-    await anonymous.send_request("GET", f"/tracking/{tracking_token}")
+    await anonymous_client.send_request("GET", f"/tracking/{tracking_token}")
     async with open_socket(customer) as socket:
         await accounts.send_ping(driver, PICKUP)
         await receive_event(socket, "position")
@@ -79,8 +79,8 @@ def test_image_has_no_development_code(stack):
 
 
 @pytest.mark.parametrize("path", ["/dev/accounts", "/dev/mail", "/dev/map/light.json", "/docs"])
-async def test_development_route_does_not_exist(anonymous, path):
-    assert (await anonymous.http_client.get(path)).status_code == 404
+async def test_development_route_does_not_exist(anonymous_client, path):
+    assert (await anonymous_client.http_client.get(path)).status_code == 404
 
 
 async def test_only_the_accounts_that_people_created_exist(stack, ride):
@@ -94,8 +94,8 @@ async def test_only_the_accounts_that_people_created_exist(stack, ride):
 @pytest.mark.parametrize(
     ("origin", "expected_header"), [(WEB_URL, WEB_URL), ("https://other.example.com", None)]
 )
-async def test_cors_allows_only_the_listed_origins(anonymous, origin, expected_header):
-    response = await anonymous.http_client.get("/config", headers={"Origin": origin})
+async def test_cors_allows_only_the_listed_origins(anonymous_client, origin, expected_header):
+    response = await anonymous_client.http_client.get("/config", headers={"Origin": origin})
 
     assert response.headers.get("access-control-allow-origin") == expected_header
 
@@ -121,8 +121,8 @@ async def test_receipt_is_emailed_as_a_pdf(stack, ride):
     assert [item.filename for item in mail.attachments] == [f"{receipt['number']}.pdf"]
 
 
-async def test_log_entry_has_the_request_id_of_the_reply(stack, anonymous):
-    request_id = (await anonymous.http_client.get("/config")).headers["x-request-id"]
+async def test_log_entry_has_the_request_id_of_the_reply(stack, anonymous_client):
+    request_id = (await anonymous_client.http_client.get("/config")).headers["x-request-id"]
 
     async def find_entries():
         return [item for item in read_log_entries(stack) if item.get("request_id") == request_id]
@@ -163,12 +163,12 @@ async def test_oversized_socket_message_is_refused(ride):
             await receive_event(socket, "order_changed")
 
 
-async def test_jobs_resume_after_redis_is_flushed(stack, anonymous):
+async def test_jobs_resume_after_redis_is_flushed(stack, anonymous_client):
     async with Redis.from_url(stack.settings["REDIS_URL"]) as redis:
         await redis.flushall()
 
     form = {**accounts.PERSON, "email": "new@example.com", "password": accounts.PASSWORD}
-    await anonymous.send_request("POST", "/auth/sign-up", form)
+    await anonymous_client.send_request("POST", "/auth/sign-up", form)
 
     await stack.wait_until_healthy()
     assert await stack.mailbox.wait_for_code("new@example.com")

@@ -27,22 +27,22 @@ REQUIRED_NAMES = [
 
 @pytest.fixture
 def load_settings(monkeypatch):
-    def load(**overrides):
+    def load_with_overrides(**overrides):
         environment = {**VALID_SETTINGS, **overrides}
         monkeypatch.setattr(os, "environ", environment)
         return load_production_settings()
 
-    return load
+    return load_with_overrides
 
 
 @pytest.fixture
-def read_refusal(load_settings):
-    def read(**overrides):
-        with pytest.raises(SystemExit) as exit_info:
+def read_refusal(load_settings, capsys):
+    def read_error_output(**overrides):
+        with pytest.raises(SystemExit):
             load_settings(**overrides)
-        return exit_info.value.code
+        return capsys.readouterr().err
 
-    return read
+    return read_error_output
 
 
 def list_refused_names(message):
@@ -74,7 +74,7 @@ def test_empty_or_placeholder_setting_is_named(read_refusal, name, value):
         ("MAIL_FROM", "Cabriole"),
         ("OPERATOR_SIRET", "123456782"),
         ("SMTP_PORT", "70000"),
-        ("DATABASE_POOL_SIZE", "0"),
+        ("DATABASE_POOL_SIZE", "-4"),
     ],
 )
 def test_invalid_setting_is_named_without_its_value(read_refusal, name, value):
@@ -93,18 +93,26 @@ def test_example_file_is_refused_for_each_placeholder(read_refusal):
     assert set(REQUIRED_NAMES) - placeholder_names == {"DATABASE_URL", "REDIS_URL"}
 
 
-@pytest.mark.parametrize(
-    "command", ["uvicorn cabriole.main:app --port 0", "celery --app cabriole.main:worker worker"]
-)
-def test_process_without_settings_exits_and_names_each(command):
-    result = subprocess.run(
-        [sys.executable, "-m", *command.split()],
-        cwd=BACKEND_DIRECTORY,
-        env={},
-        capture_output=True,
-        text=True,
-        timeout=180,
+def run_without_settings(command):
+    arguments = [sys.executable, "-m", *command.split()]
+    return subprocess.run(
+        arguments, cwd=BACKEND_DIRECTORY, env={}, capture_output=True, text=True, timeout=180
     )
 
+
+@pytest.mark.parametrize(
+    "command", ["cabriole.production_settings", "celery --app cabriole.main:worker worker"]
+)
+def test_process_without_settings_fails_and_names_each(command):
+    result = run_without_settings(command)
+
     assert result.returncode != 0
-    assert sorted(list_refused_names(result.stderr)) == sorted(REQUIRED_NAMES)
+    assert list_refused_names(result.stderr) == REQUIRED_NAMES
+
+
+def test_uvicorn_exits_instead_of_restarting_workers_that_have_no_settings():
+    result = run_without_settings(
+        "uvicorn cabriole.main:app --port 0 --workers 2 --timeout-worker-healthcheck 60"
+    )
+
+    assert set(list_refused_names(result.stderr)) == set(REQUIRED_NAMES)

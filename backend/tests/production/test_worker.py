@@ -11,14 +11,14 @@ from cabriole.core.logs import summarize_exception
 
 @pytest.fixture
 def run_job(monkeypatch):
-    async def run(job_function):
+    async def run_and_capture_logs(job_function):
         monkeypatch.setattr(worker, "logger", structlog.get_logger())
         with capture_logs(processors=[summarize_exception]) as entries:
             # A task keeps the job's log context out of the other tests.
             await asyncio.create_task(worker.run_job_once(None, Job(job_function, 0, Queue.TIMERS)))
         return entries
 
-    return run
+    return run_and_capture_logs
 
 
 async def test_failed_job_is_logged_without_the_exception_message(run_job):
