@@ -3,18 +3,17 @@ import { keepPreviousData, type QueryKey, useInfiniteQuery, useQuery } from '@ta
 import { listStaffCitiesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
 
+import { getLiveListOptions } from '../liveQueries';
+
 export const MISSING_VALUE = '–';
 
 /** A paged list that keeps its rows on screen while a different `queryKey` loads. */
 export function useCursorQuery<Page extends { nextCursor: string | null }>(
-  queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<{ data: Page }>,
+  ...parameters: Parameters<typeof getLiveListOptions<Page>>
 ) {
   return useInfiniteQuery({
-    queryKey,
-    queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getLiveListOptions(...parameters),
+    refetchInterval: false,
     placeholderData: keepPreviousData,
   });
 }
