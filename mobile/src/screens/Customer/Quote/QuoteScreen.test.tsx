@@ -99,6 +99,19 @@ test('opens tracking and clears the draft after confirmation', async () => {
   expect(useOrderDraftStore.getState().draft.dropoff).toBeNull();
 });
 
+test('ignores the system Back action during a confirmation', async () => {
+  const { navigation } = await openQuote();
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  server.use(http.post(apiUrl('/orders'), () => response));
+  pressButton(CONFIRM_LABEL);
+  await waitFor(() => expect(screen.getByRole('button', { name: CONFIRM_LABEL })).toBeBusy());
+  act(() => navigation.goBack());
+  expect(navigation.getCurrentRoute()?.name).toBe('Tested');
+  sendResponse(HttpResponse.json(buildOrder()));
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tracking'));
+});
+
 test('requests a new quote and no order when Enter is pressed in the code field', async () => {
   await openQuote();
   const quoteRequests = mockRequest('post', '/quotes', discountedQuote);

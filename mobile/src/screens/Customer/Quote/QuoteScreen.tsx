@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,11 @@ function QuoteMap({ request }: { request: QuoteRequest }) {
   const { quoteError } = checkout;
   const quote = quoteError ? undefined : checkout.quote;
   const leg = { ...request, routeGeometry: quote?.routeGeometry };
+
+  // A customer who left during a confirmation could confirm a second quote for the same trip.
+  usePreventRemove(checkout.isConfirming, ({ data: { action } }) => {
+    if (action.type === 'RESET') navigation.dispatch(action);
+  });
 
   function openTracking(order: CustomerOrder) {
     triggerHaptic('success');
