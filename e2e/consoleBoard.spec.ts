@@ -146,12 +146,14 @@ test('finds and changes an order with the keyboard alone', async ({ orders, open
 });
 
 test('moves between the search field and the rows with the arrow keys', async ({
+  api,
   orders,
   openConsole,
 }) => {
-  const { customer } = await orders.createOrder();
-  const { support } = await orders.createOrder({ customer });
-  const operator = await openConsole({ support });
+  const city = await api.leaseCity();
+  await orders.createOrder({ city });
+  const scenario = await orders.createOrder({ city });
+  const operator = await openConsole(scenario, { path: `/support/orders?cityId=${city.id}` });
   const rows = operator.page.getByTestId('order-list').getByRole('button');
   await expect(rows.nth(1)).toBeVisible();
 

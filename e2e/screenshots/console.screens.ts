@@ -117,6 +117,22 @@ test('board states', async ({ api, openConsole, captureScreen, t }) => {
   await captureScreen(page, 'board-offline');
 });
 
+test('national map', async ({ api, openConsole, captureScreen }) => {
+  const { page } = await openConsole(
+    { support: await api.createAccount('admin') },
+    {
+      preparePage: async (newPage) => {
+        await newPage.route(`${API_URL}/support/orders?*`, (route) =>
+          route.fulfill({ json: { items: [], nextCursor: null } }),
+        );
+        await newPage.route(`${API_URL}/support/drivers?*`, (route) => route.fulfill({ json: [] }));
+      },
+    },
+  );
+  await expect(page.getByTestId('city-marker').first()).toBeVisible();
+  await captureScreen(page, 'board-all-cities');
+});
+
 test('payments', async ({ api, orders, openConsole, captureScreen, t }) => {
   const scenario = await createFlaggedOrder(api, orders);
   const operator = await openConsole(scenario, { path: '/support/payments' });

@@ -52,18 +52,14 @@ export const support: typeof french = {
   attention: {
     expiresIn: 'Expires in {{countdown}}',
     handover_failed: 'Child not handed over',
+    position_lost: 'Position lost',
     incident: 'Incident',
     code_locked: 'Code locked',
     payment_declined: 'Payment declined',
   },
-  dispatch: {
-    label: 'Auto dispatch',
-    enabled: 'Automatic dispatch is on in {{city}}.',
-    disabled: 'Orders in {{city}} must now be assigned by hand.',
-    allAutomatic: 'Auto dispatch is on everywhere. Set it per city.',
-    manualCities: 'Auto dispatch is off in {{cities}}',
-  },
   order: {
+    positionLost:
+      'The driver has sent no position for 5 minutes. Call them, or replace them if that is still possible.',
     title: 'Order {{reference}}',
     close: 'Close the order',
     immediate: 'Immediate',
@@ -84,6 +80,13 @@ export const support: typeof french = {
       title: 'Order not found',
       message: 'Check the link, or search by phone or order number.',
     },
+  },
+  dispatch: {
+    label: 'Auto dispatch',
+    enabled: 'Automatic dispatch is on in {{city}}.',
+    disabled: 'Orders in {{city}} must now be assigned by hand.',
+    allAutomatic: 'Auto dispatch is on everywhere. Set it per city.',
+    manualCities: 'Auto dispatch is off in {{cities}}',
   },
   contacts: {
     title: 'Contacts and notes',
@@ -205,6 +208,8 @@ export const support: typeof french = {
     lowered: '{{amount}} less. Only the new total will be charged.',
     samePrice: 'The price does not change.',
     cardDeclined: 'The customer’s card declined the new total. The order has not changed.',
+    newHandoverCode:
+      'A new hand-over code will be issued, and the tracking links that showed the old one will stop working.',
     submit: 'Save at {{amount}}',
     done: 'Order {{reference}} updated. The customer has been told.',
   },
@@ -239,6 +244,9 @@ export const support: typeof french = {
       fee_waived: 'Cancellation fee waived',
       authorization_declined: 'Card declined',
       authorization_renewed: 'Card hold renewed',
+      refund_payment: 'Refund of {{total}} requested',
+      retry_bill: 'Charge of {{total}} retried',
+      write_off_bill: '{{total}} written off',
     },
     fields: {
       type: 'type',
@@ -307,13 +315,14 @@ export const support: typeof french = {
       amount: 'Amount',
       actions: 'Actions',
     },
+    awaitingProvider: 'Awaiting the payment provider',
     failureCount_one: '{{count}} failure',
     failureCount_other: '{{count}} failures',
     firstFailure: 'First failure: {{time}}',
     nextRetry: 'Next attempt: {{time}}',
     flagged: {
       label: 'Flagged',
-      description: 'The automatic retries have failed: call the customer.',
+      description: 'Out of retries, or without an answer for an hour.',
       emptyTitle: 'No flagged payments',
       emptyMessage: 'A charge appears here after three declined retries.',
       show: 'See flagged payments',

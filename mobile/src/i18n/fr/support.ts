@@ -58,18 +58,14 @@ export const support = {
   attention: {
     expiresIn: 'Expire dans {{countdown}}',
     handover_failed: 'Enfant non remis',
+    position_lost: 'Position perdue',
     incident: 'Incident',
     code_locked: 'Code bloqué',
     payment_declined: 'Paiement refusé',
   },
-  dispatch: {
-    label: 'Attribution auto',
-    enabled: '{{city}} : attribution automatique activée.',
-    disabled: '{{city}} : les commandes sont à attribuer à la main.',
-    allAutomatic: 'Attribution auto partout. Réglable ville par ville.',
-    manualCities: 'Attribution auto coupée : {{cities}}',
-  },
   order: {
+    positionLost:
+      'Le conducteur n’envoie plus sa position depuis 5 minutes. Appelez-le, ou remplacez-le si c’est encore possible.',
     title: 'Commande {{reference}}',
     close: 'Fermer la commande',
     immediate: 'Immédiate',
@@ -91,6 +87,13 @@ export const support = {
       title: 'Commande introuvable',
       message: 'Vérifiez le lien, ou cherchez par téléphone ou numéro de commande.',
     },
+  },
+  dispatch: {
+    label: 'Attribution auto',
+    enabled: '{{city}} : attribution automatique activée.',
+    disabled: '{{city}} : les commandes sont à attribuer à la main.',
+    allAutomatic: 'Attribution auto partout. Réglable ville par ville.',
+    manualCities: 'Attribution auto coupée : {{cities}}',
   },
   contacts: {
     title: 'Contacts et consignes',
@@ -212,6 +215,8 @@ export const support = {
     lowered: '{{amount}} de moins. Seul le nouveau total sera débité.',
     samePrice: 'Le prix ne change pas.',
     cardDeclined: 'La carte du client a refusé le nouveau total. La commande n’a pas changé.',
+    newHandoverCode:
+      'Un nouveau code de remise sera créé, et les liens de suivi qui montraient l’ancien ne fonctionneront plus.',
     submit: 'Enregistrer à {{amount}}',
     done: 'Commande {{reference}} modifiée. Le client est prévenu.',
   },
@@ -246,6 +251,9 @@ export const support = {
       fee_waived: 'Frais d’annulation offerts',
       authorization_declined: 'Carte refusée',
       authorization_renewed: 'Réservation sur la carte renouvelée',
+      refund_payment: 'Remboursement de {{total}} demandé',
+      retry_bill: 'Débit de {{total}} relancé',
+      write_off_bill: '{{total}} passés en perte',
     },
     fields: {
       type: 'type',
@@ -314,13 +322,14 @@ export const support = {
       amount: 'Montant',
       actions: 'Actions',
     },
+    awaitingProvider: 'En attente du service de paiement',
     failureCount_one: '{{count}} échec',
     failureCount_other: '{{count}} échecs',
     firstFailure: 'Premier échec : {{time}}',
     nextRetry: 'Prochain essai : {{time}}',
     flagged: {
       label: 'Signalés',
-      description: 'Les relances automatiques ont échoué : appelez le client.',
+      description: 'Relances épuisées, ou sans réponse depuis une heure.',
       emptyTitle: 'Aucun paiement signalé',
       emptyMessage: 'Un débit arrive ici après trois relances refusées.',
       show: 'Voir les paiements signalés',

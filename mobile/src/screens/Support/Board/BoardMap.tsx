@@ -19,16 +19,18 @@ import type { Coordinates } from '@/location/coordinates';
 import { spacing } from '@/theme';
 
 import { liveQueryOptions } from '../liveQueries';
+import { useIsCompact } from '../shell/useIsCompact';
+import { isOrderOpen } from './useBoardOrders';
 
 /** Automatic dispatch ignores a driver whose position is older than this. */
 const STALE_POSITION_AGE_MS = 120_000;
+const MAX_COMPACT_LABEL_COUNT = 12;
 const MAP_PADDING = {
   top: spacing.lg,
   bottom: spacing.lg,
   left: spacing.sm,
   right: spacing.sm,
 };
-const ENDED_STATES = ['completed', 'cancelled', 'no_driver'];
 
 function getDriverPosition({ lastLat, lastLon }: FleetDriver): Coordinates | null {
   return lastLat === null || lastLon === null ? null : { lat: lastLat, lon: lastLon };
@@ -90,6 +92,7 @@ export function BoardMap({
   onOpenOrder,
 }: BoardMapProps) {
   const { t } = useTranslation('support');
+  const isCompact = useIsCompact();
   const { data: drivers = [] } = useQuery({
     ...listFleetDriversOptions({
       query: { cityId: selectedOrder?.cityId ?? cityId, onDutyOnly: true },
@@ -98,8 +101,10 @@ export function BoardMap({
   });
 
   // Framing zones instead of markers keeps the camera still while the drivers move.
-  const busyCities = cities.filter(({ id }) => orders.some((order) => order.cityId === id));
-  const framedCities = busyCities.length > 0 ? busyCities : cities;
+  const framedCities =
+    [orders, drivers]
+      .map((items) => cities.filter(({ id }) => items.some((item) => item.cityId === id)))
+      .find((matchingCities) => matchingCities.length > 0) ?? cities;
   const points = selectedOrder
     ? getOrderPoints(selectedOrder, drivers)
     : framedCities.flatMap(({ zone }) => getZonePoints(zone));
@@ -123,7 +128,11 @@ export function BoardMap({
               key={city.id}
               testID="city-marker"
               position={city.center}
-              label={[city.name, cityOrders.length].filter(Boolean).join(' · ')}
+              label={
+                isCompact && framedCities.length > MAX_COMPACT_LABEL_COUNT
+                  ? undefined
+                  : [city.name, cityOrders.length].filter(Boolean).join(' · ')
+              }
               accessibilityLabel={city.name}
               tone={cityOrders.some((order) => order.attentionReason) ? 'warning' : 'accent'}
               onPress={() => onSelectCity(city.id)}
@@ -138,7 +147,7 @@ export function BoardMap({
     <MapView {...mapProps}>
       {!selectedOrder && framedCities[0] && <ZonePolygon zone={framedCities[0].zone} />}
       {orders
-        .filter(({ id, state }) => id !== selectedOrder?.id && !ENDED_STATES.includes(state))
+        .filter((order) => order.id !== selectedOrder?.id && isOrderOpen(order))
         .map((order) => (
           <OrderMarker
             key={order.id}

@@ -54,8 +54,12 @@ it('falls back to the attention queue for an unknown queue in the URL', async ()
   expect(await screen.findByText('Nothing to handle')).toBeOnTheScreen();
 });
 
-it('opens the first match on Enter', async () => {
-  mockBoardOrders((query) => (query.get('search') === '04.65.71.55.21' ? [buildBoardOrder()] : []));
+it('opens the first match that has not ended on Enter', async () => {
+  const matches = [
+    buildBoardOrder({ id: 'order-2', orderReference: 'R2X-9HC', state: 'cancelled' }),
+    buildBoardOrder(),
+  ];
+  mockBoardOrders((query) => (query.get('search') === '04.65.71.55.21' ? matches : []));
   mockGet(ORDER_PATH, buildSupportOrder());
   const { navigation } = renderBoard();
 
@@ -64,6 +68,7 @@ it('opens the first match on Enter', async () => {
 
   expect(await screen.findByRole('heading', { name: 'K7M-4QD' })).toBeOnTheScreen();
   expect(navigation.getCurrentRoute()?.params).toEqual({ orderId: 'order-1' });
+  expect(await screen.findByTestId('order-K7M-4QD')).toBeOnTheScreen();
 });
 
 it('explains what can be searched when nothing matches', async () => {

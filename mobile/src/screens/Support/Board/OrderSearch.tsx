@@ -10,7 +10,7 @@ import { showToast } from '@/components/Toast';
 import { KeyHint } from '../components/KeyHint';
 import { SearchField } from '../components/SearchField';
 import { useShortcut } from '../useShortcut';
-import { getBoardOrdersOptions } from './useBoardOrders';
+import { getBoardOrdersOptions, isOrderOpen } from './useBoardOrders';
 
 const MAX_SEARCH_LENGTH = 60;
 
@@ -37,7 +37,8 @@ export function OrderSearch({
     mutationFn: (search: string) =>
       queryClient.fetchInfiniteQuery(getBoardOrdersOptions({ search })),
     onSuccess({ pages }) {
-      const order = pages[0]?.items[0];
+      const orders = pages.flatMap((page) => page.items);
+      const order = orders.find(isOrderOpen) ?? orders[0];
       if (order) onOpenOrder(order.id);
       else inputRef.current?.focus();
     },

@@ -15,6 +15,10 @@ import { getLiveListOptions, liveQueryOptions } from '../liveQueries';
 
 const MAX_PINNED_ORDER_COUNT = 10;
 
+export function isOrderOpen({ state }: BoardOrder): boolean {
+  return !['completed', 'cancelled', 'no_driver'].includes(state);
+}
+
 export function getBoardOrdersOptions(query: ListBoardOrdersData['query']) {
   return getLiveListOptions(listBoardOrdersInfiniteQueryKey({ query }), (cursor, signal) =>
     listBoardOrders({ query: { ...query, cursor }, signal }),

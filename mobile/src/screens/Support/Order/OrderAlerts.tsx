@@ -71,6 +71,14 @@ export function OrderAlerts({ order, onAction }: OrderSectionProps) {
           message={t('order.codeLocked')}
         />
       )}
+      {attentionReason === 'position_lost' && (
+        <Notice
+          tone="warning"
+          icon="signal-off"
+          title={t('attention.position_lost')}
+          message={t('order.positionLost')}
+        />
+      )}
       {attentionReason === 'payment_declined' && (
         <Notice
           tone="warning"

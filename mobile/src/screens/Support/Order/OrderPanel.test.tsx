@@ -42,6 +42,12 @@ describe('detail', () => {
     expect(screen.getByText('Sophie Blanc · Operator')).toBeOnTheScreen();
   });
 
+  it('says what to do about a lost position', async () => {
+    await renderOrder({ ...enRouteOrder, attentionReason: 'position_lost' });
+
+    expect(screen.getByText(/^The driver has sent no position/)).toBeOnTheScreen();
+  });
+
   it('offers no change to an ended order', async () => {
     await renderOrder(buildSupportOrder({ state: 'cancelled', cancelReason: 'Duplicate' }));
 

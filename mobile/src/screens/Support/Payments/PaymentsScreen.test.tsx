@@ -73,6 +73,16 @@ it('writes a flagged bill off with a reason', async () => {
   expect(bodies).toEqual([{ reason: 'Unreachable' }]);
 });
 
+it('labels a listed bill whose capture has had no result', async () => {
+  mockGet('/support/bills', {
+    items: [{ ...bill, status: 'due', failureCount: 0 }],
+    nextCursor: null,
+  });
+  renderPayments();
+
+  expect(await screen.findByText('Awaiting the payment provider')).toBeOnTheScreen();
+});
+
 it('offers no write-off while a bill is still being retried', async () => {
   mockGet('/support/bills', { items: [{ ...bill, status: 'due' }], nextCursor: null });
   renderPayments({ status: 'due' });

@@ -69,7 +69,11 @@ export function PaymentsScreen({ navigation, route }: SupportScreenProps<'Paymen
       flex: 1.4,
       renderCell: (bill) => (
         <TwoLineCell
-          title={t('payments.failureCount', { count: bill.failureCount })}
+          title={
+            status === 'flagged' && bill.status === 'due'
+              ? t('payments.awaitingProvider')
+              : t('payments.failureCount', { count: bill.failureCount })
+          }
           subtitle={describeAttempts(bill)}
         />
       ),

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@/testing/forms';
-import { dropoff, pickup } from '@/testing/orders';
+import { buildChildOrder, dropoff, pickup } from '@/testing/orders';
 import { mockError, mockGet, mockRequest } from '@/testing/server';
 
 import { mockConsole, ORDER_PATH, renderOrder } from '../../testing/renderBoard';
@@ -77,6 +77,14 @@ it('keeps the price when a phone is reformatted on blur', async () => {
 
   await screen.findByDisplayValue('04 65 71 01 02');
   expect(screen.getByRole('button', { name: 'Save at €12.50' })).toBeEnabled();
+});
+
+it('warns that a new contact phone replaces the hand-over code', async () => {
+  await openEditDialog(buildSupportOrder(buildChildOrder()));
+
+  fillFields({ Phone: '04 65 71 09 09' });
+
+  expect(await screen.findByText(/^A new hand-over code/)).toBeOnTheScreen();
 });
 
 it('disables the fields that the state locks', async () => {

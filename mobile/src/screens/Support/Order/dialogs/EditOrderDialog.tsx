@@ -19,7 +19,13 @@ import { ActionDialog } from '../../components/ActionDialog';
 import type { OrderDialogProps } from '../orderAction';
 import { ConflictNotice } from './ConflictNotice';
 import { EditAddressField } from './EditAddressField';
-import { buildTrip, createEditDraft, isSameJson, rebaseDraft } from './editDraft';
+import {
+  buildTrip,
+  createEditDraft,
+  isSameJson,
+  rebaseDraft,
+  replacesHandoverCode,
+} from './editDraft';
 import { EditPrice } from './EditPrice';
 import { useBaseOrder } from './useBaseOrder';
 import { useEditPreview } from './useEditPreview';
@@ -39,6 +45,7 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
   const isValid = createTripSchema(scheduledAt).safeParse(draft).success;
   const trip = isChanged && isValid && !hasConflict ? buildTrip(draft) : null;
   const preview = useEditPreview(baseOrder, trip);
+  const isHandoverCodeReplaced = trip !== null && replacesHandoverCode(baseOrder, trip);
   const totalCents = preview.data?.totalCents;
   // An invalid form stays submittable, since submitting it is what shows its errors.
   const isSubmitDisabled = hasConflict || !isChanged || (isValid && totalCents === undefined);
@@ -113,6 +120,7 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
         </View>
         <View style={styles.summary}>
           <ConflictNotice state={state} onAccept={acceptCurrentOrder} />
+          {isHandoverCodeReplaced && <Notice tone="warning" message={t('edit.newHandoverCode')} />}
           {endedAt !== null && <Notice tone="warning" message={t('order.ended')} />}
           {!hasConflict && endedAt === null && (
             <EditPrice

@@ -1,6 +1,6 @@
 import type { SupportOrder, Trip } from '@/api/generated';
 import { buildQuoteRequest, copyOrder, type OrderDraft } from '@/stores/orderDraft';
-import { formatPhone } from '@/utils/phone';
+import { formatPhone, parsePhone } from '@/utils/phone';
 
 export function createEditDraft(order: SupportOrder): OrderDraft {
   return { ...copyOrder(order), scheduledAt: order.scheduledAt };
@@ -16,6 +16,14 @@ export function buildTrip(draft: OrderDraft): Trip | null {
     meetContactPhone: formatPhone(draft.meetContactPhone),
     recipientPhone: formatPhone(draft.recipientPhone),
   });
+}
+
+/** The server replaces the hand-over code when the phone of the person who holds it changes. */
+export function replacesHandoverCode(order: SupportOrder, trip: Trip): boolean {
+  const hasHandover = trip.type === 'child' || trip.type === 'delivery';
+  const newPhone = parsePhone(trip.meetContactPhone ?? trip.recipientPhone ?? '');
+  const oldPhone = order.meetContactPhone ?? order.recipientPhone;
+  return hasHandover && order.handoverCode !== null && newPhone !== oldPhone;
 }
 
 export function isSameJson(first: unknown, second: unknown): boolean {
