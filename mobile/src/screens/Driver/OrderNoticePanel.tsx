@@ -30,13 +30,13 @@ export function OrderNoticePanel({ notice }: { notice: OrderNotice }) {
     fields: editedFields.map((field) => t(`notices.fields.${field}`)).join(', '),
     time: formatTime(order.dispatchAt),
   });
-  const acknowledge = () => removeOrderNotice(order.id);
+  const acknowledgeNotice = () => removeOrderNotice(order.id);
 
   return (
     <OverlayPanel
       label={title}
-      onClose={acknowledge}
-      footer={<Button size="large" label={t('notices.acknowledge')} onPress={acknowledge} />}
+      onClose={acknowledgeNotice}
+      footer={<Button size="large" label={t('notices.acknowledge')} onPress={acknowledgeNotice} />}
     >
       <SheetHeading
         title={title}

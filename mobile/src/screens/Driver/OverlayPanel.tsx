@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { SCROLL_VIEW_TAB_INDEX } from '@/components/keyboardAccess';
+import { TopModalLayer } from '@/components/ModalLayer';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 interface OverlayPanelProps {
@@ -16,32 +17,21 @@ interface OverlayPanelProps {
 /** A bottom panel above every screen, including an open drawer or dialog. */
 export function OverlayPanel({ label, footer, onClose, children }: OverlayPanelProps) {
   const styles = useStyles();
-  // An open keyboard would cover the panel's buttons.
-  useEffect(() => Keyboard.dismiss(), []);
-  const panel = (
-    <SafeAreaProvider style={StyleSheet.absoluteFill}>
+  return (
+    <TopModalLayer label={label} onClose={() => onClose?.()}>
       <SafeAreaView edges={['top']} style={styles.backdrop}>
         <SafeAreaView edges={['bottom']} style={styles.panel}>
-          <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={SCROLL_VIEW_TAB_INDEX}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           <View style={styles.footer}>{footer}</View>
         </SafeAreaView>
       </SafeAreaView>
-    </SafeAreaProvider>
-  );
-  // iOS does not present a modal while a sibling modal is displayed.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{panel}</FullWindowOverlay>;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={() => onClose?.()}
-    >
-      {panel}
-    </Modal>
+    </TopModalLayer>
   );
 }
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type DriverOrder, listDriverOrders } from '@/api/generated';
 import {
@@ -10,6 +10,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { SCROLL_VIEW_TAB_INDEX } from '@/components/keyboardAccess';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -99,8 +100,7 @@ export function HistoryScreen() {
           ListHeaderComponent={renderHeader()}
           ListFooterComponent={<View style={styles.heading}>{renderFooter()}</View>}
           onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
-          // A browser scrolls by keyboard only inside a focusable element.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={SCROLL_VIEW_TAB_INDEX}
           contentContainerStyle={styles.list}
         />
       )}

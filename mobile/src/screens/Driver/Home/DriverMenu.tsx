@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { type DrawerItem, SideDrawer } from '@/components/SideDrawer';
+import { MenuButton } from '@/components/MenuButton';
+import type { DrawerItem } from '@/components/SideDrawer';
 import { useCurrentUser } from '@/stores/session';
 import { callPhone } from '@/utils/callPhone';
 
@@ -19,9 +18,8 @@ const DESTINATIONS = [
 export function DriverMenu() {
   const { t } = useTranslation(['driver', 'common']);
   const navigation = useDriverNavigation();
-  const { firstName, lastName, driver } = useCurrentUser();
+  const { driver } = useCurrentUser();
   const signOut = useDriverSignOut();
-  const [isOpen, setIsOpen] = useState(false);
 
   const items: DrawerItem[] = [
     ...DESTINATIONS.map(({ name, icon, route }) => ({
@@ -36,22 +34,5 @@ export function DriverMenu() {
     })),
   ];
 
-  return (
-    <>
-      <IconButton
-        variant="floating"
-        icon="menu"
-        label={t('common:actions.openMenu')}
-        onPress={() => setIsOpen(true)}
-      />
-      <SideDrawer
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={`${firstName} ${lastName}`}
-        subtitle={driver?.vehicleLabel}
-        items={items}
-        onSignOut={signOut}
-      />
-    </>
-  );
+  return <MenuButton subtitle={driver?.vehicleLabel} items={items} onSignOut={signOut} />;
 }

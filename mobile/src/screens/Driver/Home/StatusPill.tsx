@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { buildFloatingPillStyle } from '@/components/floatingPill';
 import { Text } from '@/components/Text';
-import { createStyles, radius, sizes, spacing } from '@/theme';
+import { createStyles, radius, spacing } from '@/theme';
 
 export function StatusPill({ isOnDuty }: { isOnDuty: boolean }) {
   const { t } = useTranslation('driver');
@@ -17,25 +18,14 @@ export function StatusPill({ isOnDuty }: { isOnDuty: boolean }) {
   );
 }
 
-const useStyles = createStyles(({ colors, floatingShadow }) => ({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.iconButton,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-    boxShadow: floatingShadow,
-  },
+const useStyles = createStyles((theme) => ({
+  pill: buildFloatingPillStyle(theme),
   dot: {
     width: spacing.md,
     height: spacing.md,
     borderRadius: radius.full,
     borderWidth: 2,
-    borderColor: colors.textSecondary,
+    borderColor: theme.colors.textSecondary,
   },
-  activeDot: { borderColor: colors.accent, backgroundColor: colors.accent },
+  activeDot: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
 }));

@@ -83,12 +83,16 @@ describe('content', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+33612345678');
   });
 
-  test('opens cycling directions in the platform’s maps app', async () => {
+  test.each([
+    ['26.0', 'https://maps.apple.com/directions?destination=45.7578,4.832&mode=cycling'],
+    ['18.3.1', 'https://maps.apple.com/?daddr=45.7578,4.832&dirflg=c'],
+  ])('opens cycling directions in Google Maps, or on iOS %s at %s', async (version, iosUrl) => {
+    if (Platform.OS === 'ios') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
     await renderOrder();
     pressButton('Cycling directions');
     expect(Linking.openURL).toHaveBeenCalledWith(
       Platform.OS === 'ios'
-        ? 'https://maps.apple.com/directions?destination=45.7578,4.832&mode=cycling'
+        ? iosUrl
         : 'https://www.google.com/maps/dir/?api=1&destination=45.7578,4.832&travelmode=bicycling',
     );
   });

@@ -25,7 +25,7 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
       t('proposal.approach', { duration: formatDuration(Math.max(approachS, 1)) }),
     source === 'assignment' && t('proposal.assigned'),
   ];
-  const length = describeTrip({ distanceM, durationS, tourMinutes });
+  const tripLength = describeTrip({ distanceM, durationS, tourMinutes });
 
   return (
     <>
@@ -38,7 +38,7 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
       <RouteCard pickup={trip.pickup.address} dropoff={trip.dropoff?.address} />
       <DetailLine
         icon="map-marker-distance"
-        text={tourMinutes ? t('proposal.roundTrip', { duration: length }) : length}
+        text={tourMinutes ? t('proposal.roundTrip', { duration: tripLength }) : tripLength}
       />
       <PickupTime scheduledAt={scheduledAt} />
       {source === 'assignment' && (
