@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardVisibility } from '@/hooks/useKeyboardVisibility';
@@ -9,6 +9,7 @@ import { createStyles, sizes, spacing } from '@/theme';
 
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SCROLL_VIEW_TAB_INDEX } from './keyboardAccess';
 import { Text } from './Text';
 
 interface ScreenProps {
@@ -66,8 +67,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <FormScrollView
-          // A browser scrolls by keyboard only inside a focusable element.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={SCROLL_VIEW_TAB_INDEX}
           contentContainerStyle={[
             styles.column,
             styles.content,

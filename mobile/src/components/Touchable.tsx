@@ -8,6 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getSpaceKeyProps } from './keyboardAccess';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -15,12 +17,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** A pressable with the app's pressed and disabled appearance. Its default role is `button`. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', style, disabled, ...props }: TouchableProps) {
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      {...getSpaceKeyProps(role, disabled ? null : props.onPress)}
       {...props}
     />
   );

@@ -6,6 +6,7 @@ import { type ReactNode, use, useEffect, useEffectEvent, useMemo, useRef, useSta
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SCROLL_VIEW_TAB_INDEX } from '@/components/keyboardAccess';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { createStyles, durations, radius, sizes, spacing } from '@/theme';
 
@@ -96,6 +97,7 @@ export function Sheet({ children, footer, details, onHeightChange, testID }: She
         >
           <BottomSheetScrollView
             testID={testID}
+            tabIndex={SCROLL_VIEW_TAB_INDEX}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: footerHeight }}
           >
