@@ -73,7 +73,7 @@ function HistoryList({ items, history }: HistoryListProps) {
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={({ item }) => <HistoryRow item={item} />}
-        // By default the list keeps its first row in place, which would hide a new order above it.
+        // By default the list preserves its first row's position, which would hide a new order above it.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
         onRefresh={refreshList}
