@@ -325,8 +325,8 @@ export const support = {
     awaitingProvider: 'En attente du service de paiement',
     failureCount_one: '{{count}} échec',
     failureCount_other: '{{count}} échecs',
-    firstFailure: 'Premier échec : {{time}}',
-    nextRetry: 'Prochain essai : {{time}}',
+    firstFailure: '1er échec : {{time}}',
+    nextRetry: 'Relance : {{time}}',
     flagged: {
       label: 'Signalés',
       description: 'Relances épuisées, ou sans réponse depuis une heure.',

@@ -66,7 +66,7 @@ export function PaymentsScreen({ navigation, route }: SupportScreenProps<'Paymen
     },
     {
       title: t('payments.columns.attempts'),
-      flex: 1.4,
+      flex: 1.8,
       renderCell: (bill) => (
         <TwoLineCell
           title={
