@@ -86,6 +86,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The documentation page loads its scripts from a CDN.
         docs=None,
+        # Otherwise each request looks for an OpenTelemetry provider, and none is installed.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = Context(settings, adapters)
     app.state.event_hub = EventHub(app.state.context.events)

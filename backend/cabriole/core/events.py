@@ -4,7 +4,8 @@ Apart from positions, an event only says what to fetch again, so that each role'
 stays the one place that decides what that role may see.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
@@ -77,6 +78,14 @@ def queue_event(session: AsyncSession, topic: str, event: Event) -> None:
     session.info.setdefault(PENDING_EVENTS_KEY, []).append((topic, event))
 
 
+@contextmanager
+def log_publish_failure() -> Iterator[None]:
+    try:
+        yield
+    except RedisError as error:
+        logger.warning("publish_failed", error_type=type(error).__name__)
+
+
 class EventBus:
     """Delivery is best effort: the app also polls, so a Redis outage fails no request."""
 
@@ -88,7 +97,8 @@ class EventBus:
         return f"{self.prefix}:events:{topic}"
 
     async def publish_event(self, topic: str, event: Event) -> None:
-        await self.publish_events([(topic, event)])
+        with log_publish_failure():
+            await self.redis.publish(self.get_channel(topic), event.model_dump_json())
 
     async def publish_events(self, events: Iterable[tuple[str, Event]]) -> None:
         """Send each distinct event once, in one round trip: every copy would cause a refetch."""
@@ -96,10 +106,8 @@ class EventBus:
         pipeline = self.redis.pipeline(transaction=False)
         for topic, message in messages:
             pipeline.publish(self.get_channel(topic), message)
-        try:
+        with log_publish_failure():
             await pipeline.execute()
-        except RedisError as error:
-            logger.warning("publish_failed", error_type=type(error).__name__)
 
     async def has_subscriber(self, topic: str) -> bool:
         try:
