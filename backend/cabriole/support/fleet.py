@@ -1,5 +1,6 @@
 """Drivers as the console sees them."""
 
+from math import inf
 from uuid import UUID
 
 import structlog
@@ -10,7 +11,7 @@ from cabriole.adapters.router import RoutingError
 from cabriole.core.clock import get_current_time
 from cabriole.core.context import Context
 from cabriole.drivers.models import Driver
-from cabriole.drivers.positions import rank_by_distance
+from cabriole.drivers.positions import MAX_DISPATCH_POSITION_AGE, rank_by_distance
 from cabriole.orders.assignments import IS_DRIVER_AVAILABLE
 from cabriole.orders.estimates import estimate_travel_time
 from cabriole.orders.models import Order
@@ -71,6 +72,13 @@ async def get_travel_times(
     return travel_times
 
 
+def rank_candidate(driver: DriverCandidate) -> tuple[bool, float]:
+    """A travel time from an old position is unreliable, so such a driver sorts after the others."""
+    if driver.last_fix_at is None or driver.travel_time_s is None:
+        return True, inf
+    return get_current_time() - driver.last_fix_at > MAX_DISPATCH_POSITION_AGE, driver.travel_time_s
+
+
 async def list_driver_candidates(context: Context, order_id: UUID) -> list[DriverCandidate]:
     """Return the drivers who can be assigned, by travel time, those without a position last."""
     order = await get_order_row(context, order_id)
@@ -93,6 +101,4 @@ async def list_driver_candidates(context: Context, order_id: UUID) -> list[Drive
         DriverCandidate(**driver._asdict(), travel_time_s=times_by_driver_id.get(driver.id))
         for driver in drivers
     ]
-    return sorted(
-        candidates, key=lambda driver: (driver.travel_time_s is None, driver.travel_time_s)
-    )
+    return sorted(candidates, key=rank_candidate)

@@ -115,3 +115,15 @@ async def test_fleet_shows_each_drivers_active_order(create_scenario):
     [driver] = await get_json(scenario.support, "/support/drivers", onDutyOnly=True)
 
     assert driver["activeOrderReference"] == scenario.order["orderReference"]
+
+
+async def test_driver_with_an_old_position_comes_after_a_farther_one(
+    create_scenario, create_account, driver_ids_by_distance, advance_clock
+):
+    advance_clock(minutes=3)
+    farthest = await create_account("driver")
+    await start_duty(farthest, PICKUP["lat"] + 0.03, PICKUP["lon"])
+
+    candidate_ids = await list_candidate_ids(await create_scenario())
+
+    assert candidate_ids == [str(farthest.id), *driver_ids_by_distance]
