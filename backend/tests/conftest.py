@@ -1,7 +1,5 @@
 """Each pytest process has its own database, and each test its own Redis prefix."""
 
-import asyncio
-import socket
 from contextlib import AsyncExitStack
 from dataclasses import dataclass
 from secrets import token_hex
@@ -9,7 +7,6 @@ from uuid import UUID
 
 import asyncpg
 import pytest
-import uvicorn
 from httpx import ASGITransport, AsyncClient
 from redis.asyncio import Redis
 from sqlalchemy import select
@@ -24,6 +21,7 @@ from dev.database import SetupError, check_redis, delete_redis_keys
 from dev.routes import include_dev_routes
 from dev.settings import DevSettings
 from tests.databases import create_seeded_schema, create_temporary_database, snapshot_tables
+from tests.servers import serve_app
 
 API_URL = "http://api.example.com"
 WEB_URL = "http://app.example.com"
@@ -115,11 +113,11 @@ def app(process_app, context):
 
 @pytest.fixture
 def create_client(app):
-    def create(token=None):
+    def create_client(token=None):
         headers = {"Authorization": f"Bearer {token}"} if token else {}
         return AsyncClient(transport=ASGITransport(app), base_url=API_URL, headers=headers)
 
-    return create
+    return create_client
 
 
 @pytest.fixture
@@ -129,7 +127,7 @@ def client(create_client):
 
 @pytest.fixture
 def create_account(context, create_client):
-    async def create(role, city_name="Lyon", has_card=True, **fields):
+    async def create_account(role, city_name="Lyon", has_card=True, **fields):
         request = accounts.AccountRequest(
             role=role, city_name=city_name, has_card=has_card, **fields
         )
@@ -140,36 +138,41 @@ def create_account(context, create_client):
             client=create_client(account.access_token),
         )
 
-    return create
+    return create_account
+
+
+@pytest.fixture
+async def customer(create_account):
+    return await create_account("customer")
+
+
+@pytest.fixture
+async def admin(create_account):
+    return await create_account("admin")
 
 
 @pytest.fixture
 def run_jobs(context):
     """Run each periodic job's function once, in the order given."""
 
-    async def run(*job_functions):
+    async def run_jobs(*job_functions):
         for job_function in job_functions:
             await job_function(context)
 
-    return run
+    return run_jobs
 
 
 @pytest.fixture
 def read_outbox(context):
-    async def read():
+    async def read_outbox():
         async with context.begin_transaction() as session:
             return list(await session.scalars(select(OutboxEmail)))
 
-    return read
+    return read_outbox
 
 
 @pytest.fixture
 async def server_url(settings, adapters):
     """The address of a listening API with its own context and lifespan, for WebSocket tests."""
-    app = include_dev_routes(create_app(settings, adapters))
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=1))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        serve_task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await serve_task
+    async with serve_app(include_dev_routes(create_app(settings, adapters))) as url:
+        yield url

@@ -146,7 +146,7 @@ class Scenario:
 
 @pytest.fixture
 def create_scenario(create_account):
-    async def create(state="requested", customer=None, driver=None, **fields):
+    async def create_scenario(state="requested", customer=None, driver=None, **fields):
         customer = customer or await create_account("customer")
         quote = read_body(await request_quote(customer, **fields))
         order = read_body(await confirm_quote(customer, quote))
@@ -163,7 +163,7 @@ def create_scenario(create_account):
                 read_body(await scenario.make_step(step))
         return scenario
 
-    return create
+    return create_scenario
 
 
 @pytest.fixture
@@ -195,7 +195,7 @@ def list_email_kinds(read_outbox):
 def create_discount_code(create_account):
     """Create the 20% code ETE27, or a variant of it, and return a reader of its use count."""
 
-    async def create(**fields):
+    async def create_discount_code(**fields):
         admin = await create_account("admin")
         body = create_discount_body(**fields)
         read_body(await admin.client.post("/admin/discount-codes", json=body))
@@ -205,7 +205,7 @@ def create_discount_code(create_account):
 
         return get_used_count
 
-    return create
+    return create_discount_code
 
 
 def create_discount_body(**fields):

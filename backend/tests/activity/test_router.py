@@ -1,12 +1,5 @@
-import pytest
-
 from cabriole.cities.seed import get_city_id
 from tests.scenarios import get_json
-
-
-@pytest.fixture
-async def admin(create_account):
-    return await create_account("admin")
 
 
 async def test_figures_cover_every_outcome(

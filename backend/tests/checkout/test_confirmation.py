@@ -9,11 +9,6 @@ from tests.scenarios import confirm_quote, get_json, read_body, read_error, requ
 
 
 @pytest.fixture
-async def customer(create_account):
-    return await create_account("customer")
-
-
-@pytest.fixture
 async def quote(customer):
     return read_body(await request_quote(customer))
 

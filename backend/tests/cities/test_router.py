@@ -34,11 +34,6 @@ CHANGES = {
 }
 
 
-@pytest.fixture
-async def admin(create_account):
-    return await create_account("admin")
-
-
 async def get_lyon(client, path="/cities"):
     return next(city for city in (await client.get(path)).json() if city["name"] == "Lyon")
 

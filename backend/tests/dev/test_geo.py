@@ -2,12 +2,13 @@ from collections import Counter
 
 import pytest
 
+from cabriole.cities.seed import get_city_id
 from cabriole.cities.service import list_active_zones
 from dev.geo.addresses import ADDRESSES, CHECK_DROPOFF, CHECK_PICKUP
 from dev.geo.geocoder import FakeGeocoder
 from dev.geo.router import StraightLineRouter
 
-MIN_ADDRESS_COUNTS = {"Paris": 60, "Lyon": 60, "Nice": 60}
+MIN_ADDRESS_COUNTS = {get_city_id(name): 60 for name in ("Paris", "Lyon", "Nice")}
 
 
 async def test_check_pair_is_3200_m_and_840_s_apart():
@@ -21,7 +22,7 @@ async def test_check_pair_is_3200_m_and_840_s_apart():
 async def test_each_zone_holds_enough_addresses(context):
     for zone in await list_active_zones(context):
         address_count = sum(zone.contains_point(address.coordinates) for address in ADDRESSES)
-        assert address_count >= MIN_ADDRESS_COUNTS.get(zone.city_name, 4), zone.city_name
+        assert address_count >= MIN_ADDRESS_COUNTS.get(zone.city_id, 4), zone.city_id
 
 
 def test_names_are_unique():

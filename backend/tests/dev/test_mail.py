@@ -11,7 +11,7 @@ from dev.mail.store import MailStore
 async def send_mail(context):
     store = MailStore(context.redis, context.settings.redis_prefix)
 
-    async def send(recipient, subject):
+    async def send_mail(recipient, subject):
         message = EmailMessage()
         message["From"], message["To"], message["Subject"] = "a@example.com", recipient, subject
         message.set_content("Bonjour")
@@ -19,7 +19,7 @@ async def send_mail(context):
 
     async with await start_smtp_server(store, port=0) as server:
         port = server.sockets[0].getsockname()[1]
-        yield send
+        yield send_mail
 
 
 async def test_messages_are_filtered_by_recipient(client, send_mail):

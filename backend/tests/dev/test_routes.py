@@ -1,5 +1,3 @@
-import pytest
-
 from cabriole.dispatch.deadlines import apply_deadlines
 from dev.accounts import PASSWORD
 from dev.geo.addresses import CHECK_DROPOFF, CHECK_PICKUP
@@ -11,11 +9,6 @@ RIDE = {
     "pickup": CHECK_PICKUP.model_dump(),
     "dropoff": CHECK_DROPOFF.model_dump(),
 }
-
-
-@pytest.fixture
-async def customer(create_account):
-    return await create_account("customer")
 
 
 async def create_order(customer, **fields):

@@ -7,11 +7,6 @@ from tests.scenarios import create_discount_body, format_time_from_now, get_json
 PATH = "/admin/discount-codes"
 
 
-@pytest.fixture
-async def admin(create_account):
-    return await create_account("admin")
-
-
 async def post_code(admin, **fields):
     return await admin.client.post(PATH, json=create_discount_body(**fields))
 

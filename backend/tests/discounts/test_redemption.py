@@ -13,11 +13,6 @@ from tests.scenarios import (
 )
 
 
-@pytest.fixture
-async def customer(create_account):
-    return await create_account("customer")
-
-
 async def quote_with_code(customer, code="ETE27"):
     return read_body(await request_quote(customer, discountCode=code))
 

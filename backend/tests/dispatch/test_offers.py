@@ -13,12 +13,12 @@ from tests.scenarios import PICKUP, get_json, read_body, read_error, start_duty
 def create_driver(create_account):
     """Create an on-duty driver about `distance_km` north of the pickup."""
 
-    async def create(distance_km=1, city_name="Lyon"):
+    async def create_driver(distance_km=1, city_name="Lyon"):
         driver = await create_account("driver", city_name=city_name)
         await start_duty(driver, PICKUP["lat"] + distance_km / 111, PICKUP["lon"])
         return driver
 
-    return create
+    return create_driver
 
 
 async def get_offer(driver):

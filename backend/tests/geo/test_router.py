@@ -20,11 +20,6 @@ EXPECTED_RESULT = {
 REQUEST_PATHS = ["/geo/search?q=gare", "/geo/reverse?lat=45.75&lon=4.83"]
 
 
-@pytest.fixture
-async def customer(create_account):
-    return await create_account("customer")
-
-
 async def search_addresses(account, query, **parameters):
     return (await account.client.get("/geo/search", params={"q": query, **parameters})).json()
 

@@ -7,13 +7,13 @@ from tests.scenarios import NEARER_DROPOFF, format_time_from_now, start_duty
 
 @pytest.fixture
 def create_due_scenario(create_scenario, advance_clock):
-    async def create(lead_hours):
+    async def create_due_scenario(lead_hours):
         scenario = await create_scenario(scheduledAt=format_time_from_now(hours=lead_hours))
         advance_clock(hours=lead_hours, minutes=-29)
         await start_duty(scenario.driver)
         return scenario
 
-    return create
+    return create_due_scenario
 
 
 @pytest.fixture

@@ -56,7 +56,7 @@ prices = st.builds(
         ({"discount": create_discount(amount_off_cents=5000)}, 0),
     ],
 )
-def test_total(arguments, expected_total_cents):
+def test_total_follows_the_tariff(arguments, expected_total_cents):
     price = calculate_price(RATES, **{"distance_m": 3200, "duration_s": 840, **arguments})
 
     assert price.total_cents == expected_total_cents

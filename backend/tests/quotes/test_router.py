@@ -17,13 +17,8 @@ PARIS_PLACE = {"address": "Hôtel de Ville", "lat": 48.8566, "lon": 2.3522}
 
 
 @pytest.fixture
-async def customer(create_account):
-    return await create_account("customer")
-
-
-@pytest.fixture
 def fail_routing(adapters, monkeypatch):
-    def fail(failure_count):
+    def fail_routing(failure_count):
         failures = [RoutingError("timeout")] * failure_count
         get_route = adapters.router.get_route
 
@@ -34,7 +29,7 @@ def fail_routing(adapters, monkeypatch):
 
         monkeypatch.setattr(adapters.router, "get_route", get_route_after_failures)
 
-    return fail
+    return fail_routing
 
 
 async def test_ride_of_3200_metres_and_14_minutes_costs_1110(customer):

@@ -1,25 +1,19 @@
-import asyncio
 import socket
 from contextlib import aclosing
 
 import pytest
-import uvicorn
 from httpx import AsyncClient
 
 from cabriole.adapters.addok import AddokGeocoder
 from cabriole.adapters.osrm import OsrmRouter
 from dev.geo.server import create_geo_server
+from tests.servers import serve_app
 
 
 @pytest.fixture(scope="module")
 async def geo_server_url():
-    config = uvicorn.Config(create_geo_server(), log_config=None, timeout_graceful_shutdown=0)
-    server = uvicorn.Server(config)
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        serve_task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await serve_task
+    async with serve_app(create_geo_server()) as url:
+        yield url
 
 
 @pytest.fixture
