@@ -115,3 +115,11 @@ test('is disabled offline', () => {
   expect(screen.getByLabelText('Name').props.readOnly).toBe(true);
   expect(screen.getByRole('button', { name: 'See the price' })).toBeDisabled();
 });
+
+test('does not write a confirmed order back to the draft that was reset', () => {
+  renderForm({ type: 'delivery', recipientName: 'Nadia Roux', note: 'Door code 1234' });
+
+  act(() => useOrderDraftStore.getState().resetDraft());
+
+  expect(getDraft()).toMatchObject({ type: 'ride', recipientName: '', note: '' });
+});

@@ -11,12 +11,16 @@ export function useDraftForm() {
   const form = useTripForm(useOrderDraftStore.getState().draft);
 
   useEffect(() => {
+    // Writing the form back during a store update would restore the fields that the update reset.
+    let isReadingStore = false;
     const unsubscribeFromForm = form.subscribe({
       formState: { values: true },
-      callback: ({ values: { pickup, dropoff, ...typedValues } }) =>
-        useOrderDraftStore.getState().updateDraft(typedValues),
+      callback: ({ values: { pickup, dropoff, ...typedValues } }) => {
+        if (!isReadingStore) useOrderDraftStore.getState().updateDraft(typedValues);
+      },
     });
     const unsubscribeFromStore = useOrderDraftStore.subscribe(({ draft }, previous) => {
+      isReadingStore = true;
       if (draft.discountCode !== form.getValues('discountCode')) {
         form.setValue('discountCode', draft.discountCode);
       }
@@ -25,6 +29,7 @@ export function useDraftForm() {
         form.setValue('dropoff', draft.dropoff);
         if (form.formState.isSubmitted) void form.trigger(['pickup', 'dropoff']);
       }
+      isReadingStore = false;
     });
     return () => {
       unsubscribeFromForm();
