@@ -6,6 +6,7 @@ import { getButton, submitCardPage } from './pages/account';
 import {
   applyDiscountCode,
   chooseAddress,
+  dropConfirmationResponses,
   fillContact,
   getConfirmButton,
   openOrderForm,
@@ -14,6 +15,16 @@ import {
 } from './pages/ordering';
 
 const DECLINED_AUTHORIZATION_CARD = '4000000000009995';
+// 11.10 EUR for any distance.
+const FLAT_TARIFF = {
+  baseCents: 1060,
+  perKmCents: 0,
+  perMinCents: 0,
+  tourPer30Cents: 0,
+  minCents: 0,
+  bookingFeeCents: 50,
+  vatBasisPoints: 2000,
+};
 
 interface OrderPage {
   items: (Order & { scheduledAt: string | null })[];
@@ -100,21 +111,32 @@ test('acceptance 06: refuses a child escort without a meet contact', async ({
   expect((await api.get<OrderPage>(customer, '/orders')).items).toEqual([]);
 });
 
-test('quotes 5 € more when the parcel size changes from S to L', async ({ api, openWindow, t }) => {
-  const page = await openWindow(await api.createAccount('customer'));
-  await openOrderForm(page, 'delivery');
-  await chooseAddress(page, t, 'dropoff');
+test('quotes 16.10 € when a parcel at 11.10 € changes from S to L', async ({
+  api,
+  openWindow,
+  t,
+}) => {
+  const city = await api.leaseCity();
+  await api.put(
+    await api.createAccount('admin'),
+    `/admin/cities/${city.id}/tariffs/delivery`,
+    FLAT_TARIFF,
+  );
+  const customer = await api.createAccount('customer');
+  await api.post(customer, '/me/addresses', { kind: 'work', ...city.dropoff });
+  const page = await openWindow(customer, { position: city.pickup });
+  await page.getByTestId('tile-delivery').click();
+  await page.getByTestId('order-form').getByTestId('route-dropoff').click();
+  await page.getByTestId('address-search').getByRole('button', { name: 'Work' }).click();
   await fillContact(page, t, 'Nadia Roux', '06.12.34.56.78');
   await getButton(page, 'See the price').click();
-  const readTotalCents = async () =>
-    Number((await page.getByTestId('quote-total').innerText()).replace(/\D/g, ''));
-  const smallTotalCents = await readTotalCents();
+  await expect(page.getByTestId('quote-total')).toHaveText('€11.10');
 
   await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: /^L,/ }).click();
   await getButton(page, 'See the price').click();
 
-  await expect.poll(readTotalCents).toBe(smallTotalCents + 500);
+  await expect(page.getByTestId('quote-total')).toHaveText('€16.10');
 });
 
 test('orders a parcel pickup to the customer’s own address', async ({ api, openWindow, t }) => {
@@ -192,4 +214,24 @@ test('orders a past trip again with the same distance', async ({ orders, openWin
   const quote = page.getByTestId('quote');
   await expect(quote.getByText('3.2 km · 14 min · 1 passenger')).toBeVisible();
   await expect(quote.getByTestId('route-dropoff')).toContainText(DROPOFF.address);
+});
+
+test('shows the order of an unanswered confirmation before a second one', async ({
+  api,
+  openWindow,
+  t,
+}) => {
+  const customer = await api.createAccount('customer');
+  const page = await openWindow(customer);
+  await dropConfirmationResponses(page);
+  await requestRideQuote(page, t);
+  await getConfirmButton(page).click();
+  await expect(page.getByText(t('ordering:quote.unknownOutcome'))).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'See the price').click();
+  await getButton(page, 'See that order').click();
+
+  const { items } = await api.get<OrderPage>(customer, '/orders?scope=upcoming');
+  await expect(page).toHaveURL(new RegExp(`${items[0]!.id}/tracking`));
 });

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { DROPOFF, PICKUP, type Translate } from '../fixtures';
+import { API_URL, DROPOFF, PICKUP, type Translate } from '../fixtures';
 import type { Account, Api } from '../fixtures/api';
 import type { Order } from '../fixtures/orders';
 import { getButton } from './account';
@@ -80,4 +80,12 @@ export async function holdRequests(page: Page, url: string, status: number, code
     await route.fulfill({ status, json: { code, message: '' } });
   });
   return releaseRequests;
+}
+
+/** Lets the server create each order, and withholds its response from the app. */
+export async function dropConfirmationResponses(page: Page): Promise<void> {
+  await page.route(`${API_URL}/orders`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
 }

@@ -1,8 +1,10 @@
-import { API_URL, expect, test } from '../fixtures';
+import { API_URL, expect, test, PICKUP } from '../fixtures';
+import { DESKTOP_VIEWPORT } from '../fixtures/windows';
 import { getButton } from '../pages/account';
 import {
   applyDiscountCode,
   chooseAddress,
+  dropConfirmationResponses,
   fillContact,
   getConfirmButton,
   holdRequests,
@@ -78,4 +80,33 @@ test('quote without a price', async ({ api, openWindow, t, captureScreen }) => {
   failRequests();
   await expect(page.getByText(t('ordering:quote.unavailable'))).toBeVisible();
   await captureScreen(page, 'quote-unavailable');
+});
+
+test('unanswered confirmation', async ({ api, openWindow, t, captureScreen }) => {
+  const page = await openWindow(await api.createAccount('customer'));
+  await dropConfirmationResponses(page);
+  await requestRideQuote(page, t);
+  await getConfirmButton(page).click();
+  await expect(page.getByText(t('ordering:quote.unknownOutcome'))).toBeVisible();
+  await captureScreen(page, 'quote-unanswered');
+
+  await getButton(page, t('actions.back')).click();
+  await getButton(page, t('ordering:form.submit')).click();
+  await expect(getButton(page, t('ordering:previousOrder.open'))).toBeVisible();
+  await captureScreen(page, 'quote-previous-order');
+});
+
+test('ordering on a desktop', async ({ api, openWindow, t, captureScreen }) => {
+  const page = await openWindow(await api.createAccount('customer'), {
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await expect(page.getByTestId('route-pickup')).toHaveText(PICKUP.address);
+  await captureScreen(page, 'desktop-home');
+
+  await requestRideQuote(page, t);
+  await expect(getConfirmButton(page)).toBeEnabled();
+  await captureScreen(page, 'desktop-quote');
+
+  await getButton(page, t('actions.back')).click();
+  await captureScreen(page, 'desktop-form');
 });

@@ -54,6 +54,12 @@ export const ordering: typeof french = {
     percentCode: 'Code {{code}} (−{{percent}}%)',
     total: 'Total',
   },
+  previousOrder: {
+    unknown:
+      'Your previous order may still go through. We are checking, so that you do not pay twice.',
+    confirmed: 'Your previous order, {{reference}}, went through. This would be a second one.',
+    open: 'See that order',
+  },
   quote: {
     childTitle: 'For {{childName}}',
     total: 'Total, {{amount}}',

@@ -52,6 +52,12 @@ export const ordering = {
     percentCode: 'Code {{code}} (−{{percent}} %)',
     total: 'Total',
   },
+  previousOrder: {
+    unknown:
+      'Votre commande précédente peut encore aboutir. Nous vérifions, pour vous éviter de payer deux fois.',
+    confirmed: 'Votre commande précédente, {{reference}}, a abouti. Celle-ci serait la deuxième.',
+    open: 'Voir cette commande',
+  },
   quote: {
     childTitle: 'Pour {{childName}}',
     total: 'Total, {{amount}}',

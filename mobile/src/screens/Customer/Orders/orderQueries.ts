@@ -16,7 +16,7 @@ import {
 import { queryClient } from '@/api/queryClient';
 
 export const POLL_INTERVAL_MS = 5000;
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 type OrderPages = InfiniteData<ListOrdersResponse>;
 

@@ -17,7 +17,11 @@ import { formatCard } from '@/utils/card';
 import { formatCountdown } from '@/utils/format';
 import { formatCents } from '@/utils/money';
 
+import { PreviousOrderNotice } from './PreviousOrderNotice';
 import type { Checkout } from './useCheckout';
+
+/** Caps the countdown, since the estimate of the server's clock can lag by two seconds. */
+const QUOTE_VALIDITY_S = 600;
 
 interface QuoteFooterProps {
   quote: Quote;
@@ -26,7 +30,7 @@ interface QuoteFooterProps {
 
 function PriceGuarantee({ quote, checkout }: QuoteFooterProps) {
   const { t } = useTranslation('ordering');
-  const countdown = formatCountdown(useCountdown(quote.expiresAt));
+  const countdown = formatCountdown(Math.min(useCountdown(quote.expiresAt), QUOTE_VALIDITY_S));
   return (
     <Text variant="label" color="textSecondary" isTabular>
       {checkout.isUpdating ? t('quote.updating') : t('quote.guarantee', { countdown })}
@@ -64,6 +68,7 @@ export function QuoteFooter({ quote, checkout }: QuoteFooterProps) {
 
   return (
     <>
+      <PreviousOrderNotice quoteId={quote.id} />
       <CheckoutNotice checkout={checkout} isDeclined={isDeclined} />
       <Divider />
       <View style={styles.row}>
@@ -82,7 +87,7 @@ export function QuoteFooter({ quote, checkout }: QuoteFooterProps) {
           label={t('quote.confirm', { amount: formatCents(quote.totalCents) })}
           disabled={isOffline || checkout.isUpdating}
           isLoading={checkout.isConfirming}
-          onPress={() => checkout.confirmQuote(quote.id)}
+          onPress={() => checkout.confirmQuote(quote)}
         />
       )}
     </>

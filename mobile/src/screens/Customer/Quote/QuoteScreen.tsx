@@ -9,6 +9,7 @@ import { SheetSkeleton } from '@/components/order/SheetSkeleton';
 import { getLegCamera, TripMapContent } from '@/components/order/TripMapContent';
 import { MapScreen, Sheet } from '@/components/sheet';
 import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { buildTrackingState } from '@/navigation/trackingState';
 import { type CustomerScreenProps, useCustomerNavigation } from '@/navigation/types';
 import { buildQuoteRequest, useOrderDraftStore } from '@/stores/orderDraft';
 import { triggerHaptic } from '@/utils/haptics';
@@ -35,10 +36,7 @@ function QuoteMap({ request }: { request: QuoteRequest }) {
 
   function openTracking(order: CustomerOrder) {
     triggerHaptic('success');
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Home' }, { name: 'Tracking', params: { orderId: order.id } }],
-    });
+    navigation.reset(buildTrackingState(order.id));
     useOrderDraftStore.getState().resetDraft();
   }
 

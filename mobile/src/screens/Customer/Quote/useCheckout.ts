@@ -3,8 +3,19 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tansta
 import { useEffect, useState } from 'react';
 
 import { type AppErrorCode, getErrorCode, getErrorStatus } from '@/api/errors';
-import { confirmOrder, createQuote, type CustomerOrder, type QuoteRequest } from '@/api/generated';
+import {
+  confirmOrder,
+  createQuote,
+  type CustomerOrder,
+  type Quote,
+  type QuoteRequest,
+} from '@/api/generated';
 import { useHasPassed } from '@/hooks/useHasPassed';
+import {
+  setUnansweredConfirmation,
+  useUnansweredConfirmationStore,
+} from '@/stores/unansweredConfirmation';
+import { getServerTime } from '@/utils/serverClock';
 
 import { getOrderKey, invalidateOrderLists } from '../Orders/orderQueries';
 
@@ -47,15 +58,31 @@ export function useCheckout(request: QuoteRequest, onConfirmed: (order: Customer
   const { data: quote, error, isFetching, isPlaceholderData, refetch } = useQuoteQuery(request);
   const [renewedRequest, setRenewedRequest] = useState<QuoteRequest | null>(null);
   const confirmation = useMutation({
-    mutationFn: async (quoteId: string) => (await confirmOrder({ body: { quoteId } })).data,
+    mutationFn: async ({ id }: Quote) => (await confirmOrder({ body: { quoteId: id } })).data,
+    onMutate({ id, totalCents }) {
+      const previous = useUnansweredConfirmationStore.getState().confirmation;
+      const now = getServerTime();
+      setUnansweredConfirmation({
+        quoteId: id,
+        firstSentAt: previous?.quoteId === id ? previous.firstSentAt : now,
+        lastSentAt: now,
+        scheduledAt: request.scheduledAt ?? null,
+        totalCents,
+      });
+      return previous;
+    },
+    onError(failure, _quote, previous) {
+      if (!isOutcomeUnknown(failure)) setUnansweredConfirmation(previous ?? null);
+    },
     onSuccess(order) {
+      setUnansweredConfirmation(null);
       queryClient.setQueryData(getOrderKey(order.id), order);
       invalidateOrderLists();
       onConfirmed(order);
     },
   });
 
-  const confirmationError = confirmation.variables === quote?.id ? confirmation.error : null;
+  const confirmationError = confirmation.variables?.id === quote?.id ? confirmation.error : null;
   const isRefused = REQUOTE_ERROR_CODES.includes(getErrorCode(confirmationError));
   // Repeating a confirmation returns the same order, whereas a new quote would create a second one.
   const hasUnknownOutcome = confirmationError !== null && isOutcomeUnknown(confirmationError);
