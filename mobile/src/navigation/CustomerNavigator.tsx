@@ -2,6 +2,7 @@ import type { PathConfigMap } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { PanelLayout } from '@/components/PanelLayout';
 import { useOrderUpdates } from '@/screens/Customer/Tracking/useOrderUpdates';
 
 import { homeLinks, homeScreens } from './routes/homeRoutes';
@@ -17,6 +18,9 @@ const screenEntries = Object.entries({ ...homeScreens, ...orderingScreens, ...pr
   ComponentType,
 ][];
 
+/** These screens fill the window at any width. */
+const MAP_ROUTE_NAMES: (keyof CustomerParamList)[] = ['Home', 'PickOnMap', 'Quote', 'Tracking'];
+
 export const customerLinks: PathConfigMap<CustomerParamList> = {
   ...homeLinks,
   ...orderingLinks,
@@ -26,7 +30,13 @@ export const customerLinks: PathConfigMap<CustomerParamList> = {
 export function CustomerNavigator() {
   useOrderUpdates();
   return (
-    <Stack.Navigator initialRouteName="Home" screenOptions={stackScreenOptions}>
+    <Stack.Navigator
+      initialRouteName="Home"
+      screenOptions={stackScreenOptions}
+      screenLayout={({ route, children }) =>
+        MAP_ROUTE_NAMES.includes(route.name) ? children : <PanelLayout>{children}</PanelLayout>
+      }
+    >
       {screenEntries.map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

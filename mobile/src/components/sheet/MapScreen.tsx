@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { type MapCamera, type MapHandle, MapView } from '@/components/map';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import type { Coordinates } from '@/location/coordinates';
 import { createStyles, sizes, spacing } from '@/theme';
 
 import { SheetLayoutContext } from './SheetLayoutContext';
+import { SIDE_PANEL_WIDTH } from './SidePanel';
 
 /** The strip above the sheet in which the map displays its attribution. */
 const ATTRIBUTION_HEIGHT = 28;
@@ -53,6 +55,7 @@ export function MapScreen({
   const { t } = useTranslation('home');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   const mapRef = useRef<MapHandle>(null);
   const [screenHeight, measureScreen] = useMeasuredHeight(useWindowDimensions().height);
   const [topHeight, measureTop] = useMeasuredHeight();
@@ -63,8 +66,11 @@ export function MapScreen({
     screenHeight * MIN_SHEET_FRACTION,
   );
   const sheetLayout = useMemo(() => ({ maxHeight, setSheetHeight }), [maxHeight]);
-  const padding = { top: topHeight, bottom: sheetHeight };
-  const hasRoomForButton = screenHeight - topHeight - sheetHeight >= sizes.iconButton + spacing.xl;
+  const padding = isWide
+    ? { top: 0, bottom: 0, left: spacing.lg + SIDE_PANEL_WIDTH }
+    : { top: topHeight, bottom: sheetHeight, left: 0 };
+  const hasRoomForButton =
+    screenHeight - padding.top - padding.bottom >= sizes.iconButton + spacing.xl;
 
   function handleRecenter() {
     mapRef.current?.recenter();
@@ -77,7 +83,11 @@ export function MapScreen({
         {mapContent}
       </MapView>
       <View
-        style={[styles.top, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}
+        style={[
+          styles.top,
+          isWide && styles.sideColumn,
+          { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) },
+        ]}
         onLayout={measureTop}
       >
         <View style={styles.topRow}>
@@ -92,11 +102,19 @@ export function MapScreen({
           icon="crosshairs-gps"
           label={t('map.recenter')}
           variant="floating"
-          style={[styles.recenterButton, { bottom: sheetHeight + spacing.lg }]}
+          style={[styles.recenterButton, { bottom: padding.bottom + spacing.lg }]}
           onPress={handleRecenter}
         />
       )}
-      <SheetLayoutContext value={sheetLayout}>{children}</SheetLayoutContext>
+      {isWide ? (
+        <View
+          style={[styles.top, styles.sideColumn, styles.panelArea, { top: topHeight + spacing.md }]}
+        >
+          {children}
+        </View>
+      ) : (
+        <SheetLayoutContext value={sheetLayout}>{children}</SheetLayoutContext>
+      )}
     </View>
   );
 }
@@ -112,6 +130,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
+  sideColumn: { right: 'auto', width: SIDE_PANEL_WIDTH + 2 * spacing.lg },
+  panelArea: { bottom: spacing.lg },
   topRow: {
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -123,7 +143,6 @@ const useStyles = createStyles(({ colors }) => ({
   topContent: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center', gap: spacing.sm },
   centerOverlay: {
     position: 'absolute',
-    left: 0,
     right: 0,
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,6 +9,10 @@ import { renderWithProviders } from '@/testing/renderScreen';
 import { MapScreen, Sheet } from '.';
 import { HANDLE_HEIGHT } from './sheetParts';
 
+const PHONE_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
+
 function renderSheet(props = {}) {
   renderWithProviders(
     <MapScreen camera={{ center: BELLECOUR }}>
@@ -52,6 +56,15 @@ test('offers its details through a button', () => {
   setHeight('Note', 100);
 
   expect(screen.getByRole('button', { name: 'Show details' })).toBeCollapsed();
+});
+
+test('displays its details in a side panel in a wide window', () => {
+  Dimensions.set({ window: { ...PHONE_WINDOW, width: 1440 } });
+
+  renderSheet({ details: <Text>Note</Text> });
+
+  expect(screen.getByText('Note')).toBeOnTheScreen();
+  expect(screen.getByTestId('map').props.mapPadding).toMatchObject({ bottom: 0, left: 436 });
 });
 
 test('is not a single accessibility element', () => {

@@ -2,16 +2,19 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCROLL_VIEW_TAB_INDEX } from '@/components/keyboardAccess';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { createStyles, durations, radius, sizes, spacing } from '@/theme';
 
 import { SheetHost } from './SheetHost';
 import { SheetLayoutContext } from './SheetLayoutContext';
+import type { SheetProps } from './sheetProps';
+import { SidePanel } from './SidePanel';
 import {
   HANDLE_HEIGHT,
   SheetBackground,
@@ -20,18 +23,8 @@ import {
   SheetPartsContext,
 } from './sheetParts';
 
-interface SheetProps {
-  children: ReactNode;
-  /** Stays visible under the content while it scrolls. */
-  footer?: ReactNode;
-  /** Revealed by a swipe up or a press on the handle. */
-  details?: ReactNode;
-  onHeightChange?: (height: number) => void;
-  testID?: string;
-}
-
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the available height. */
-export function Sheet({ children, footer, details, onHeightChange, testID }: SheetProps) {
+function FittedBottomSheet({ children, footer, details, testID }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -54,10 +47,7 @@ export function Sheet({ children, footer, details, onHeightChange, testID }: She
     [isExpandable, collapsedHeight, expandedHeight],
   );
 
-  const reportHeight = useEffectEvent(() => {
-    layout?.setSheetHeight(height);
-    onHeightChange?.(height);
-  });
+  const reportHeight = useEffectEvent(() => layout?.setSheetHeight(height));
   useEffect(() => reportHeight(), [height]);
 
   // The library keeps its index when the snap point at that index is removed.
@@ -118,6 +108,11 @@ export function Sheet({ children, footer, details, onHeightChange, testID }: She
       </SheetHost>
     </SheetPartsContext>
   );
+}
+
+/** The content of a `MapScreen`: a bottom sheet, or a side panel in the wide layout. */
+export function Sheet(props: SheetProps) {
+  return useIsWideLayout() ? <SidePanel {...props} /> : <FittedBottomSheet {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -59,7 +59,7 @@ test('says that a code is incorrect', async () => {
   expect(await screen.findByText('This code is incorrect.')).toBeOnTheScreen();
 });
 
-test('shows a countdown in place of the resend button', async () => {
+test('shows a countdown instead of the resend button', async () => {
   await openCodeStep();
 
   expect(screen.getByText(/Resend the code in \d+ s/)).toBeOnTheScreen();

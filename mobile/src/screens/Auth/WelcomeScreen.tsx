@@ -14,7 +14,7 @@ import { languageNames } from '@/screens/Account/languages';
 import { usePreferencesStore } from '@/stores/preferences';
 import { sizes, spacing } from '@/theme';
 
-import { useIsWideLayout } from './AuthLayout';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 
 const benefits = [
   { key: 'ecological', icon: 'leaf' },
