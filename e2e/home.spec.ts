@@ -12,10 +12,29 @@ async function expectMapCenter(page: Page, expected: Point) {
 }
 
 async function dragMap(page: Page) {
+  // A camera animation that starts before the gesture's first frame cancels the gesture.
+  await expect(page.getByTestId('map').filter({ visible: true })).toHaveAttribute(
+    'data-idle',
+    'true',
+  );
   await page.mouse.move(120, 300);
   await page.mouse.down();
   await page.mouse.move(220, 380, { steps: 8 });
   await page.mouse.up();
+}
+
+/** Returns the mean green value, from 0 to 255, of a square of the map that no control covers. */
+async function measureMapBrightness(page: Page): Promise<number> {
+  const image = await page.screenshot({ clip: { x: 20, y: 280, width: 100, height: 100 } });
+  return page.evaluate<number>(`(async () => {
+    const image = new Image();
+    image.src = 'data:image/png;base64,${image.toString('base64')}';
+    await image.decode();
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(image, 0, 0, 1, 1);
+    return context.getImageData(0, 0, 1, 1).data[1];
+  })()`);
 }
 
 function getButton(page: Page, name: string | RegExp) {
@@ -36,6 +55,7 @@ test('acceptance 02: centres the map on the user and shows the reverse-geocoded 
 
 test('recentres the map after a drag', async ({ api, openWindow }) => {
   const page = await openWindow(await api.createAccount('customer'));
+  await expect(page.getByTestId('route-pickup')).toHaveText(PICKUP.address);
   await expectMapCenter(page, PICKUP);
   await dragMap(page);
   await expect(page.getByTestId('map')).not.toHaveAttribute('data-center-lat', /^45\.7578/);
@@ -181,4 +201,16 @@ test('keeps the sheet at the bottom of the screen when a hidden row takes the fo
   await expect(getButton(page, 'Hide details')).toBeInViewport();
   const rowBox = await lastRow.boundingBox();
   expect(rowBox && viewport.height - rowBox.y - rowBox.height).toBeCloseTo(16, -1);
+});
+
+test('redraws the map in the dark theme while offline', async ({ api, openWindow }) => {
+  const page = await openWindow(await api.createAccount('customer'));
+  await expect(page.getByTestId('route-pickup')).toHaveText(PICKUP.address);
+  await expect.poll(() => measureMapBrightness(page)).toBeGreaterThan(180);
+  await expect(page.getByTestId('map')).toHaveAttribute('data-idle', 'true');
+  await page.context().setOffline(true);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect.poll(() => measureMapBrightness(page)).toBeLessThan(100);
 });

@@ -15,6 +15,7 @@ import { EMPTY_STYLE, MapLibreContext, preserveOverlays } from './maplibre';
 import { ZonePolygon } from './shapes';
 import type { MapViewProps } from './types';
 import { useCameraControl } from './useCameraControl';
+import { useMapStyle } from './useMapStyle';
 
 function createMap(container: HTMLElement): MapLibreMap {
   const map = new MapLibreMap({
@@ -42,14 +43,14 @@ function ServedZones() {
 
 export function MapView(props: MapViewProps) {
   const { t } = useTranslation('home');
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const config = useConfig();
   const containerRef = useRef<HTMLDivElement>(null);
   const isPositioned = useRef(false);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [size, setSize] = useState<MapSize | null>(null);
 
-  const styleUrl = (scheme === 'dark' && config?.mapStyleDarkUrl) || config?.mapStyleUrl;
+  const style = useMapStyle();
   const label = props.accessibilityLabel ?? t('map.label');
   const padding = completePadding(props.padding);
   const centerOffset: [number, number] = [
@@ -97,8 +98,8 @@ export function MapView(props: MapViewProps) {
   }, []);
 
   useEffect(() => {
-    map?.setStyle(styleUrl ?? EMPTY_STYLE, { transformStyle: preserveOverlays });
-  }, [map, styleUrl]);
+    map?.setStyle(style ?? EMPTY_STYLE, { transformStyle: preserveOverlays });
+  }, [map, style]);
 
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
 
@@ -123,7 +124,7 @@ export function MapView(props: MapViewProps) {
     <View style={styles.map} onLayout={({ nativeEvent }) => handleResize(nativeEvent.layout)}>
       <div ref={containerRef} data-testid="map" style={containerStyle} />
       <MapLibreContext value={map}>
-        {config && !styleUrl && <ServedZones />}
+        {config && !config.mapStyleUrl && <ServedZones />}
         {props.children}
       </MapLibreContext>
     </View>
