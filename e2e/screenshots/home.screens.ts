@@ -68,6 +68,10 @@ test('home during an order', async ({ orders, openWindow, t, captureScreen }) =>
   await pressButton(page, t('actions.back'));
   await expect(page.getByTestId('next-order')).toBeVisible();
   await captureScreen(page, 'home-active-order');
+
+  await orders.createOrder({ customer, type: 'delivery' });
+  await expect(page.getByRole('button', { name: t('home:nextOrder.others') })).toBeVisible();
+  await captureScreen(page, 'home-several-orders');
 });
 
 const LOCATION_STATES = {

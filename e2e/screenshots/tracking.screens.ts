@@ -81,6 +81,11 @@ test('orders without a driver', async ({ api, orders, openWindow, t, captureScre
   await captureScreen(page, 'no_driver');
 
   await page.goto(getTrackingPath({ ...order, id: customer.id }));
+  await expect(getButton(page, t('orders:notFound.action'))).toBeVisible();
+  await captureScreen(page, 'not-found');
+
+  await page.route(`${API_URL}/orders/${customer.id}`, (route) => route.abort());
+  await page.reload();
   await expect(getButton(page, t('actions.retry'))).toBeVisible();
   await captureScreen(page, 'error');
 });

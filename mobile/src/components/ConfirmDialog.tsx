@@ -21,7 +21,7 @@ interface ConfirmState {
   request: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null;
 }
 
-export const useConfirmStore = create<ConfirmState>(() => ({ request: null }));
+const useConfirmStore = create<ConfirmState>(() => ({ request: null }));
 
 function resolveRequest(isConfirmed: boolean): void {
   useConfirmStore.getState().request?.resolve(isConfirmed);

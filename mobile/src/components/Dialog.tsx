@@ -87,6 +87,9 @@ const useStyles = createStyles(({ colors }) => ({
     flexShrink: 1,
     gap: spacing.lg,
     paddingVertical: spacing.xl,
+    // In the dark theme the backdrop alone does not separate a dialog from a sheet.
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },

@@ -9,7 +9,7 @@ import { Text } from './Text';
 const BORDER_WIDTH = 2;
 
 /** Horizontal padding that aligns a field's value with its label. */
-export const FIELD_PADDING = spacing.lg - BORDER_WIDTH;
+const FIELD_PADDING = spacing.lg - BORDER_WIDTH;
 
 export interface FieldFrameProps {
   label: string;

@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this font scale, segments of equal width would break their labels inside a word. */
+const MAX_EQUAL_WIDTH_FONT_SCALE = 1.2;
 
 interface SegmentedControlProps<Value> {
   /** Accessible name of the group. */
@@ -22,8 +25,13 @@ export function SegmentedControl<Value extends string | number>({
   disabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isWrapped = useWindowDimensions().fontScale > MAX_EQUAL_WIDTH_FONT_SCALE;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapped && styles.wrappedTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,7 +41,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isWrapped && styles.wrappedSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="label"
@@ -57,12 +69,15 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.input,
     backgroundColor: colors.card,
   },
+  wrappedTrack: { flexWrap: 'wrap' },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
     borderRadius: radius.small,
   },
+  wrappedSegment: { flexBasis: 'auto', maxWidth: '100%', paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.accent },
 }));

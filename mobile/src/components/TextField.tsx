@@ -64,7 +64,12 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          props.readOnly && styles.readOnly,
+          style,
+        ]}
         {...props}
       />
     </FieldFrame>
@@ -81,5 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  readOnly: { color: colors.textSecondary },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
 }));

@@ -23,7 +23,7 @@ export function useCities(): ServedCity[] {
 }
 
 /** A point on the boundary is inside, as on the server. */
-function isInCity(city: ServedCity, { lat, lon }: Coordinates): boolean {
+export function isInCity(city: ServedCity, { lat, lon }: Coordinates): boolean {
   return booleanPointInPolygon([lon, lat], city.zone);
 }
 

@@ -129,3 +129,15 @@ describe('session', () => {
     expect(getDraft().dropoff).toBeNull();
   });
 });
+
+test.each([
+  ['delivery', BELLECOUR],
+  ['ride', null],
+])('resets the typed pickup of a %s without a device position', (type, expectedPickup) => {
+  useOrderDraftStore.setState({ deviceAddress: null });
+  useOrderDraftStore.getState().updateDraft({ type, pickup: BELLECOUR });
+
+  useOrderDraftStore.getState().resetDraft();
+
+  expect(useOrderDraftStore.getState().draft.pickup).toEqual(expectedPickup);
+});

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { OrderType, ParcelSize, QuoteRequest } from '@/api/generated';
+import { isParcelType } from '@/components/order/tripSchema';
 import { type Address, isSamePosition, toAddress } from '@/location/coordinates';
 import { formatPhone } from '@/utils/phone';
 
@@ -57,6 +58,7 @@ interface OrderDraftState {
   startRide: (dropoff: Address) => void;
   /** Copies `order` without its time and its discount code. */
   loadOrder: (order: PastOrder) => void;
+  /** Without a device position, keeps the own address of a parcel order: its customer stays there. */
   resetDraft: () => void;
 }
 
@@ -150,7 +152,10 @@ export const useOrderDraftStore = create<OrderDraftState>()((set, get) => ({
     })),
   loadOrder: (order) => set({ draft: copyOrder(order) }),
   resetDraft: () =>
-    set(({ deviceAddress }) => ({ draft: { ...EMPTY_DRAFT, pickup: deviceAddress } })),
+    set(({ draft, deviceAddress }) => {
+      const ownAddress = isParcelType(draft.type) ? draft[getOwnAddressField(draft.type)] : null;
+      return { draft: { ...EMPTY_DRAFT, pickup: deviceAddress ?? ownAddress } };
+    }),
 }));
 
 // An expired session keeps the draft; a sign-in by another user then ends with `userChanged`.

@@ -4,7 +4,16 @@ import type { DriverOrder } from '@/api/generated';
 
 import { onSessionEnd } from './session';
 
-export type EditedField = 'type' | 'time' | 'pickup' | 'dropoff' | 'details';
+export type EditedField =
+  | 'type'
+  | 'time'
+  | 'pickup'
+  | 'dropoff'
+  | 'passengers'
+  | 'parcel'
+  | 'duration'
+  | 'contacts'
+  | 'note';
 
 /** A change that someone else made to a driver's order. `ended` is a removal of unknown cause. */
 export interface OrderNotice {

@@ -6,8 +6,8 @@ import { parsePhone } from './phone';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_EMAIL_LENGTH = 254;
-export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 128;
 
 export function requiredText(maxLength: number) {
   return z.string().trim().min(1, 'required').max(maxLength, 'too_long');

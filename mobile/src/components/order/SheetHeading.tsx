@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing } from '@/theme';
 
 interface SheetHeadingProps {
@@ -12,19 +13,25 @@ interface SheetHeadingProps {
 }
 
 export function SheetHeading({ title, subtitle, trailing }: SheetHeadingProps) {
+  // On a small screen the subtitle takes the full width, since it would wrap beside `trailing`.
+  const isSmallScreen = useIsSmallScreen();
+  const subtitleText = Boolean(subtitle) && (
+    <Text variant="label" color="textSecondary">
+      {subtitle}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
-      <View aria-live="polite" style={styles.texts}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
+    <View>
+      <View style={styles.row}>
+        <View aria-live="polite" style={styles.texts}>
+          <Text role="heading" variant="title">
+            {title}
           </Text>
-        )}
+          {!isSmallScreen && subtitleText}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {isSmallScreen && subtitleText}
     </View>
   );
 }

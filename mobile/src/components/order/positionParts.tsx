@@ -11,7 +11,7 @@ import { spacing } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatDuration } from '@/utils/format';
 
-const POSITION_DELAY_THRESHOLD_MS = 60_000;
+export const POSITION_DELAY_THRESHOLD_MS = 60_000;
 
 interface PositionProps {
   position: DriverPosition;

@@ -27,6 +27,7 @@ export const home: typeof french = {
     driver_en_route: 'Your pedicab is on its way',
     arrived: 'Your pedicab is here',
     in_progress: 'Trip in progress',
+    others: 'See my other orders',
   },
   address: {
     passenger: {
@@ -90,6 +91,7 @@ export const home: typeof french = {
     noMatch: 'No address found',
     noMatchHint: 'Check the spelling or try a place nearby.',
     failed: 'The search failed',
+    otherCity: '{{locality}} · outside this service area',
     notServed: '{{locality}} · not served',
   },
   pickOnMap: {

@@ -12,6 +12,11 @@ export const orders: typeof french = {
     outdated: 'This list could not be refreshed.',
     incomplete: 'The rest of the list could not be loaded.',
   },
+  notFound: {
+    title: 'Order not found',
+    message: 'This link matches no order in your account.',
+    action: 'See my orders',
+  },
   detail: {
     title: 'Order',
     track: 'Track the order',

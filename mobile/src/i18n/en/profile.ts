@@ -32,6 +32,7 @@ export const profile: typeof french = {
     secure: 'You enter it on our payment provider’s secure page.',
     confidential: 'Cabriole never sees its full number.',
     add: 'Add a card',
+    notSaved: 'New card not saved',
     replace: 'Replace the card',
     saved: 'Card saved.',
   },

@@ -71,7 +71,7 @@ export const tracking: typeof french = {
     viewDetail: 'Details and receipt',
   },
   cancellation: {
-    message: 'Support cancels or changes your order by phone.',
+    message: 'Support cancels or changes your order by phone:',
     reference: 'Reference to give',
     free: 'Cancelling is free for now.',
     fee: 'Cancelling now costs {{amount}}.',

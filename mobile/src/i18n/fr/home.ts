@@ -20,6 +20,7 @@ export const home = {
     add: 'Ajouter une carte',
   },
   nextOrder: {
+    others: 'Voir mes autres commandes',
     requested: 'Recherche d’un cyclo',
     assigned: 'Conducteur trouvé',
     driver_en_route: 'Votre cyclo arrive',
@@ -88,6 +89,7 @@ export const home = {
     noMatch: 'Aucune adresse trouvée',
     noMatchHint: 'Vérifiez l’orthographe ou essayez un lieu proche.',
     failed: 'La recherche a échoué',
+    otherCity: '{{locality}} · hors zone',
     notServed: '{{locality}} · non desservi',
   },
   pickOnMap: {

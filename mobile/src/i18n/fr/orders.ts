@@ -1,6 +1,6 @@
 export const orders = {
   list: {
-    title: 'Commandes',
+    title: 'Mes commandes',
     upcoming: 'En cours et à venir',
     scheduled: 'Planifiée',
     from: 'Depuis {{address}}',
@@ -9,6 +9,11 @@ export const orders = {
     emptyAction: 'Commander un cyclo',
     outdated: 'Cette liste n’a pas pu être actualisée.',
     incomplete: 'La suite de la liste n’a pas pu être chargée.',
+  },
+  notFound: {
+    title: 'Commande introuvable',
+    message: 'Ce lien ne correspond à aucune commande de votre compte.',
+    action: 'Voir mes commandes',
   },
   detail: {
     title: 'Commande',

@@ -30,6 +30,7 @@ export const profile = {
     secure: 'Vous la saisissez sur la page sécurisée de notre prestataire de paiement.',
     confidential: 'Cabriole ne voit jamais son numéro complet.',
     add: 'Ajouter une carte',
+    notSaved: 'Nouvelle carte non enregistrée',
     replace: 'Remplacer la carte',
     saved: 'Carte enregistrée.',
   },

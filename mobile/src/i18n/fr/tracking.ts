@@ -69,7 +69,7 @@ export const tracking = {
     viewDetail: 'Détail et reçu',
   },
   cancellation: {
-    message: 'Le service client annule ou modifie votre commande par téléphone.',
+    message: 'Le service client annule ou modifie votre commande par téléphone :',
     reference: 'Référence à donner',
     free: 'L’annulation est gratuite pour le moment.',
     fee: 'Annuler maintenant coûte {{amount}}.',

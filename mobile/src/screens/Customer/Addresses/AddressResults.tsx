@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { AddressResult } from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
 import { SkeletonList } from '@/components/Skeleton';
+import { isInCity, type ServedCity } from '@/location/cities';
 import { type Address, type Coordinates, toAddress } from '@/location/coordinates';
 
 import { isSearchableQuery, useAddressSearch } from './useAddressSearch';
@@ -12,15 +14,26 @@ import { isSearchableQuery, useAddressSearch } from './useAddressSearch';
 interface AddressResultsProps {
   query: string;
   near?: Coordinates | null;
+  /** The city of the trip's other address; results in any other city are outside its zone. */
+  city?: ServedCity;
   onSelect: (address: Address) => void;
   /** Offered when no address matches. */
   emptyAction?: { label: string; onPress: () => void };
 }
 
 /** The addresses that match `query`; nothing while `query` is too short to search. */
-export function AddressResults({ query, near, onSelect, emptyAction }: AddressResultsProps) {
+export function AddressResults({ query, near, city, onSelect, emptyAction }: AddressResultsProps) {
   const { t } = useTranslation('home');
   const { data: results, error, refetch } = useAddressSearch(query, near);
+
+  const isReachable = (result: AddressResult) =>
+    city ? isInCity(city, result) : result.isInServiceArea;
+
+  function describeLocality(result: AddressResult): string {
+    const { locality, isInServiceArea } = result;
+    if (isReachable(result)) return locality;
+    return t(isInServiceArea ? 'search.otherCity' : 'search.notServed', { locality });
+  }
 
   if (!isSearchableQuery(query)) return null;
   if (error && !results) {
@@ -37,18 +50,17 @@ export function AddressResults({ query, near, onSelect, emptyAction }: AddressRe
       />
     );
   }
+  const sortedResults = [...results].sort(
+    (first, second) => Number(isReachable(second)) - Number(isReachable(first)),
+  );
   return (
     <View testID="address-results">
-      {results.map((result) => (
+      {sortedResults.map((result) => (
         <ListRow
           key={[result.address, result.lat, result.lon].join()}
-          icon={result.isInServiceArea ? 'map-marker-outline' : 'map-marker-off-outline'}
+          icon={isReachable(result) ? 'map-marker-outline' : 'map-marker-off-outline'}
           title={result.address}
-          subtitle={
-            result.isInServiceArea
-              ? result.locality
-              : t('search.notServed', { locality: result.locality })
-          }
+          subtitle={describeLocality(result)}
           trailing={null}
           onPress={() => onSelect(toAddress(result))}
         />

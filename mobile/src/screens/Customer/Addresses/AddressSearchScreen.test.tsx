@@ -7,6 +7,7 @@ import {
   buildAddressResult,
   DUQUESNE,
   getDraft,
+  LOUVRE,
   PART_DIEU,
   SAVED_HOME,
   setUpAddressScreens,
@@ -118,6 +119,37 @@ test('marks a result outside the service area', async () => {
   typeQuery('aeroport');
 
   expect(await screen.findByText('69125 Colombier · not served')).toBeOnTheScreen();
+});
+
+test('marks a drop-off in another served city and lists it last', async () => {
+  mockGet('/geo/search', [
+    buildAddressResult(LOUVRE, { locality: '75001 Paris' }),
+    buildAddressResult(PART_DIEU),
+  ]);
+  await renderSearch();
+
+  typeQuery('musee');
+
+  const localities = await screen.findAllByText(/^\d{5} /);
+  expect(localities.map(({ props }) => props.children)).toEqual([
+    '69002 Lyon',
+    '75001 Paris · outside this service area',
+  ]);
+});
+
+test('does not mark a pickup in another served city', async () => {
+  mockGet('/geo/search', [buildAddressResult(LOUVRE, { locality: '75001 Paris' })]);
+  await renderSearch({ field: 'pickup' });
+
+  typeQuery('musee', 'Pickup');
+
+  expect(await screen.findByText('75001 Paris')).toBeOnTheScreen();
+});
+
+test('does not suggest the pickup as the drop-off', async () => {
+  await renderSearch();
+
+  expect(screen.queryByText('Current position')).toBeNull();
 });
 
 test('offers the map when nothing matches', async () => {

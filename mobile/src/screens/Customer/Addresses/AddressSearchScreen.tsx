@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import type { Address } from '@/location/coordinates';
 import type { CustomerScreenProps } from '@/navigation/types';
-import { type AddressField, useOrderDraftStore } from '@/stores/orderDraft';
+import { type AddressField, getOwnAddressField, useOrderDraftStore } from '@/stores/orderDraft';
 import { spacing } from '@/theme';
 
 import { AddressInput } from './AddressInput';
@@ -21,7 +21,7 @@ export function AddressSearchScreen({ navigation, route }: CustomerScreenProps<'
   const { t } = useTranslation('home');
   const { continuesToOrder } = route.params;
   const draft = useOrderDraftStore((state) => state.draft);
-  const { position } = useCurrentCity();
+  const { city, position, isInCity } = useCurrentCity();
   const selectAddress = useAddressSelection(continuesToOrder);
   const [activeField, setActiveField] = useState(route.params.field);
   // A field without typed text displays the draft's address.
@@ -29,6 +29,12 @@ export function AddressSearchScreen({ navigation, route }: CustomerScreenProps<'
 
   const fields: AddressField[] = draft.type === 'tour' ? ['pickup'] : ['pickup', 'dropoff'];
   const query = typedTexts[activeField] ?? '';
+  const ownField = getOwnAddressField(draft.type);
+  // The customer's own address determines the city, so it is the only one that may be in any.
+  const tripCity = activeField !== ownField && isInCity(draft[ownField]) ? city : undefined;
+  const otherAddress = fields.includes('dropoff')
+    ? draft[activeField === 'pickup' ? 'dropoff' : 'pickup']
+    : null;
   const handleSelect = (address: Address) => selectAddress(activeField, address);
   const openMap = () => navigation.navigate('PickOnMap', { field: activeField, continuesToOrder });
 
@@ -53,11 +59,13 @@ export function AddressSearchScreen({ navigation, route }: CustomerScreenProps<'
           key={activeField}
           query={query}
           near={position}
+          city={tripCity}
           emptyAction={{ label: t('search.pickOnMap'), onPress: openMap }}
           onSelect={handleSelect}
         />
         {!isSearchableQuery(query) && (
           <AddressSuggestions
+            excludedAddress={otherAddress}
             onSelect={handleSelect}
             onSelectKnown={(address) => selectAddress(activeField, address, true)}
             onPickOnMap={openMap}

@@ -26,6 +26,17 @@ test('lists the nearest city first', () => {
   expect(firstRow).toHaveTextContent('LyonYou are here');
 });
 
+test('lists the cities alphabetically, without distances, far from all of them', () => {
+  useDevicePositionStore.setState({
+    result: { status: 'allowed', position: { lat: 40.7, lon: -74 } },
+  });
+  renderPicker();
+
+  const [, firstRow] = screen.getAllByRole('button');
+
+  expect(firstRow).toHaveTextContent('Aix-en-Provence');
+});
+
 test.each(['st etienne', ' SAINT-ÉTIENNE '])('finds Saint-Étienne from "%s"', (query) => {
   renderPicker();
 

@@ -20,12 +20,18 @@ import { ResultsScrollView } from './ResultsScrollView';
 import { useCurrentCity } from './useCurrentCity';
 
 const MAX_QUERY_LENGTH = 60;
+/** Farther than this from every city, the list is alphabetical and has no distances. */
+const MAX_RANKING_DISTANCE_M = 300_000;
 
 export function CityPickerScreen({ navigation }: CustomerScreenProps<'CityPicker'>) {
   const { t } = useTranslation('home');
   const cities = useCities();
   const { city: currentCity } = useCurrentCity();
-  const devicePosition = useDevicePositionStore((state) => state.result?.position);
+  const position = useDevicePositionStore((state) => state.result?.position);
+  const isNearCity =
+    position &&
+    cities.some(({ center }) => calculateDistanceM(position, center) <= MAX_RANKING_DISTANCE_M);
+  const devicePosition = isNearCity ? position : undefined;
   const [query, setQuery] = useState('');
 
   const getDistanceM = (city: ServedCity) =>

@@ -149,6 +149,15 @@ test('names the nearest city outside the service area', async () => {
   expect(getDraft().pickup).toBeNull();
 });
 
+test('maps every served city far from the nearest one', async () => {
+  mockDevicePosition({ lat: 40.7, lon: -74 });
+
+  renderHome();
+
+  await screen.findByText('Nearest service area: Brest.');
+  expect(screen.getAllByTestId('city-marker')).toHaveLength(33);
+});
+
 test('offers to turn location services on for the first request only', async () => {
   jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services are off'));
   renderHome();

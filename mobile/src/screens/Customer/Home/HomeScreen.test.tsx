@@ -4,6 +4,7 @@ import { dispatchSocketEvent } from '@/api/socket';
 import { BELLECOUR, DUQUESNE, getDraft, LOUVRE, PART_DIEU, SAVED_HOME } from '@/testing/addresses';
 import { setOffline } from '@/testing/connectivity';
 import { mockError, mockGet } from '@/testing/server';
+import { buildOrder } from '@/testing/orders';
 import { buildUser } from '@/testing/users';
 
 import { renderHome, setUpHome } from './testing/renderHome';
@@ -181,6 +182,19 @@ describe('next order', () => {
 
     expect(await screen.findByTestId('next-order')).toHaveTextContent(/08:05/);
     expect(navigation.getCurrentRoute().name).toBe('Home');
+  });
+
+  test('leads to the other open orders', async () => {
+    const scheduledAt = '2099-01-05T07:05:00Z';
+    mockGet('/orders', {
+      items: [buildOrder({ scheduledAt, dispatchAt: scheduledAt })],
+      nextCursor: 'next',
+    });
+    const navigation = await renderLocatedHome();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'See my other orders' }));
+
+    expect(navigation.getCurrentRoute().name).toBe('Orders');
   });
 
   test('removes the card when the order ends', async () => {

@@ -1,4 +1,5 @@
 import {
+  CityMarker,
   DropoffMarker,
   getZonePoints,
   type MapCamera,
@@ -9,7 +10,7 @@ import {
 } from '@/components/map';
 import { MapScreen } from '@/components/sheet';
 import { useCities } from '@/location/cities';
-import { isSamePosition } from '@/location/coordinates';
+import { calculateDistanceM, isSamePosition } from '@/location/coordinates';
 import type { CustomerScreenProps } from '@/navigation/types';
 import { refreshDevicePosition, useDevicePositionStore } from '@/stores/devicePosition';
 import { getOwnAddressField, useOrderDraftStore } from '@/stores/orderDraft';
@@ -23,18 +24,27 @@ import { ServedCityMarkers } from './ServedCityMarkers';
 import { useNearbyVehicles } from './useNearbyVehicles';
 import { usePickupPrefill } from './usePickupPrefill';
 
+/** Beyond this distance from the nearest city, the map displays every served city instead. */
+const MAX_CITY_DISTANCE_M = 30_000;
+
 export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
   const cities = useCities();
   const locationStatus = usePickupPrefill();
   const { city, position, isInCity } = useCurrentCity();
   const devicePosition = useDevicePositionStore((state) => state.result?.position);
   const draft = useOrderDraftStore((state) => state.draft);
+  const selectedCityId = useOrderDraftStore((state) => state.selectedCityId);
   const ownField = getOwnAddressField(draft.type);
   const ownAddress = draft[ownField];
   const nearby = useNearbyVehicles(isInCity(draft.pickup) ? draft.pickup : position);
 
   const center = ownAddress ?? (isInCity(devicePosition) ? devicePosition : undefined);
-  const overview = city ? getZonePoints(city.zone) : cities.map((served) => served.center);
+  const isFarFromCity =
+    city && devicePosition && calculateDistanceM(devicePosition, city.center) > MAX_CITY_DISTANCE_M;
+  const framedCity = isFarFromCity && !selectedCityId ? undefined : city;
+  const overview = framedCity
+    ? getZonePoints(framedCity.zone)
+    : cities.map((served) => served.center);
   const camera: MapCamera = center ? { center } : { points: overview };
   const isAtOwnAddress = ownAddress && devicePosition && isSamePosition(ownAddress, devicePosition);
   const OwnAddressMarker = ownField === 'pickup' ? PickupMarker : DropoffMarker;
@@ -56,8 +66,13 @@ export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
       topContent={<HomeAddressCard isLocating={locationStatus === 'locating'} />}
       mapContent={
         <>
-          {!city && !center && <ServedCityMarkers />}
-          {city && !center && <ZonePolygon zone={city.zone} />}
+          {!framedCity && !center && <ServedCityMarkers />}
+          {framedCity && !center && (
+            <>
+              <ZonePolygon zone={framedCity.zone} />
+              <CityMarker position={framedCity.center} name={framedCity.name} showsName />
+            </>
+          )}
           {devicePosition && !isAtOwnAddress && <UserMarker position={devicePosition} />}
           {ownAddress && <OwnAddressMarker position={ownAddress} />}
           {nearby?.vehicles.map((vehicle, index) => (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { OrderType } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/sheet';
 import { useCustomerNavigation } from '@/navigation/types';
@@ -33,7 +34,7 @@ export function HomeSheet({ locationStatus, cityName }: HomeSheetProps) {
   const isOffline = useIsOffline();
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const { draft, selectedCityId, setOrderType } = useOrderDraftStore();
-  const nextOrder = useNextOrder();
+  const { order: nextOrder, hasOtherOrders } = useNextOrder();
   const isOrderingDisabled = isOffline || user.card === null;
   const shortcuts = useAddressShortcuts(isOrderingDisabled);
 
@@ -62,7 +63,8 @@ export function HomeSheet({ locationStatus, cityName }: HomeSheetProps) {
 
   // Each card replaces shortcuts, so that the map stays visible.
   const prompt = renderPrompt();
-  const visibleCount = Math.max((isTall ? 3 : 2) - (prompt ? 2 : 0) - (nextOrder ? 1 : 0), 0);
+  const usedRowCount = (prompt ? 2 : 0) + (nextOrder ? 1 : 0) + (hasOtherOrders ? 1 : 0);
+  const visibleCount = Math.max((isTall ? 3 : 2) - usedRowCount, 0);
   const hiddenShortcuts = shortcuts.slice(visibleCount);
 
   return (
@@ -74,6 +76,15 @@ export function HomeSheet({ locationStatus, cityName }: HomeSheetProps) {
       }
     >
       {nextOrder && <NextOrderCard order={nextOrder} />}
+      {hasOtherOrders && (
+        <Button
+          label={t('nextOrder.others')}
+          variant="text"
+          size="small"
+          style={styles.otherOrders}
+          onPress={() => navigation.navigate('Orders')}
+        />
+      )}
       {prompt}
       <OrderTypeTiles selectedType={draft.type} disabled={isOrderingDisabled} onSelect={openForm} />
       {visibleCount > 0 && <View>{shortcuts.slice(0, visibleCount)}</View>}
@@ -82,6 +93,7 @@ export function HomeSheet({ locationStatus, cityName }: HomeSheetProps) {
 }
 
 const styles = StyleSheet.create({
+  otherOrders: { marginVertical: -spacing.sm },
   // Cancels the gap that the sheet puts above its details.
   continuedList: { marginTop: -spacing.md },
 });

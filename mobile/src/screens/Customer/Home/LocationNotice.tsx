@@ -41,7 +41,7 @@ export function LocationNotice({ status, field, cityName }: LocationNoticeProps)
     denied: [cityName ? enterAddress : chooseCity, enableLocation],
     timedOut: [enterAddress, retry],
     unavailable: [enterAddress, retry],
-    outsideServiceArea: [enterAddress, chooseCity],
+    outsideServiceArea: [chooseCity],
   }[status];
 
   return (

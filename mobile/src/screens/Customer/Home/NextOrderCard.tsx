@@ -10,7 +10,7 @@ import { useCustomerNavigation } from '@/navigation/types';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 import { formatRelativeDateTime } from '@/utils/dates';
 
-import { isOrderDue } from './useNextOrder';
+import { isOrderDue } from '../Orders/isOrderDue';
 
 export function NextOrderCard({ order }: { order: OrderSummary }) {
   const { t } = useTranslation(['home', 'common']);

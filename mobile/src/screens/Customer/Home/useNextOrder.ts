@@ -6,20 +6,16 @@ import type { OrderSummary } from '@/api/generated';
 import { listOrdersOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useSocketEvent } from '@/api/socket';
 import { useCustomerNavigation } from '@/navigation/types';
-import { getServerTime } from '@/utils/serverClock';
+
+import { isOrderDue } from '../Orders/isOrderDue';
 
 const POLL_INTERVAL_MS = 30_000;
-
-/** False for a scheduled order whose dispatch has not begun. */
-export function isOrderDue(order: OrderSummary): boolean {
-  return order.scheduledAt === null || Date.parse(order.dispatchAt) <= getServerTime();
-}
 
 /**
  * Returns the soonest order that has not ended. If one is in progress when the app starts, opens
  * its tracking screen, once.
  */
-export function useNextOrder(): OrderSummary | undefined {
+export function useNextOrder(): { order?: OrderSummary; hasOtherOrders: boolean } {
   const navigation = useCustomerNavigation();
   const isFocused = useIsFocused();
   const isRestorationDone = useRef(false);
@@ -43,5 +39,5 @@ export function useNextOrder(): OrderSummary | undefined {
     }
   }, [isFocused, isSettled, order, navigation]);
 
-  return order;
+  return { order, hasOtherOrders: Boolean(data?.nextCursor) };
 }

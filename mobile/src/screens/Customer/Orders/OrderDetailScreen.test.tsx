@@ -24,7 +24,7 @@ const receipts = [
 function renderDetail() {
   return renderScreen(OrderDetailScreen, {
     params: { orderId: 'order-1' },
-    otherRoutes: ['OrderForm', 'Tracking'],
+    otherRoutes: ['OrderForm', 'Orders', 'Tracking'],
   });
 }
 
@@ -127,4 +127,14 @@ test('shows the list’s summary offline for an order that was never opened', as
   renderDetail();
   await screen.findByText('You are offline. Check your connection.');
   expect(screen.getByText(dropoff.address)).toBeOnTheScreen();
+});
+
+test('leads to the history when the order does not exist', async () => {
+  mockError('get', '/orders/order-1', 404, 'not_found');
+  const { navigation } = renderDetail();
+
+  await screen.findByText('Order not found');
+  pressButton('See my orders');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Orders');
 });

@@ -5,7 +5,7 @@ import type { CustomerOrder, OrderSummary } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { DriverCard } from '@/components/order/DriverCard';
-import { QueryState } from '@/components/QueryState';
+import { SkeletonList } from '@/components/Skeleton';
 import { RouteCard } from '@/components/RouteCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -16,6 +16,7 @@ import { formatRelativeDateTime } from '@/utils/dates';
 import { useVisibleDriver } from '../Tracking/driverRetention';
 import { useSupportCall } from '../Tracking/useSupportCall';
 import { OrderAgainButton } from './OrderAgainButton';
+import { OrderErrorState } from './OrderErrorState';
 import { OrderFacts } from './OrderFacts';
 import { findCachedSummary, useOrderQuery } from './orderQueries';
 import { OrderStatusBadge } from './OrderStatusBadge';
@@ -67,6 +68,12 @@ export function OrderDetailScreen({ navigation, route }: CustomerScreenProps<'Or
   // The list's row is displayed while the order loads, and offline if it was never opened.
   const summary = order ?? findCachedSummary(orderId);
 
+  function renderDetails() {
+    if (order) return <OrderDetails order={order} />;
+    if (!query.error) return <SkeletonList rowCount={3} />;
+    return <OrderErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  }
+
   function renderFooter() {
     if (!order) return null;
     if (order.endedAt !== null) return <OrderAgainButton order={order} />;
@@ -88,7 +95,7 @@ export function OrderDetailScreen({ navigation, route }: CustomerScreenProps<'Or
       footer={renderFooter()}
     >
       {summary && <OrderOverview order={summary} />}
-      <QueryState query={query}>{(data) => <OrderDetails order={data} />}</QueryState>
+      {renderDetails()}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { OrderSummary } from '@/api/generated';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useCustomerNavigation } from '@/navigation/types';
 import { spacing } from '@/theme';
 import { formatRelativeDateTime } from '@/utils/dates';
@@ -21,6 +22,7 @@ export function OrderRow({ order, isUpcoming }: { order: OrderSummary; isUpcomin
   const { t } = useTranslation(['orders', 'common']);
   const navigation = useCustomerNavigation();
   const costCents = getCostCents(order);
+  const lineCount = useIsSmallScreen() ? 2 : 1;
   return (
     <Touchable
       testID={`order-${order.orderReference}`}
@@ -31,14 +33,14 @@ export function OrderRow({ order, isUpcoming }: { order: OrderSummary; isUpcomin
       <OrderTypeTile type={order.type} isAccented={isUpcoming} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <Text weight="medium" numberOfLines={1} style={styles.destination}>
+          <Text weight="medium" numberOfLines={lineCount} style={styles.destination}>
             {order.dropoff?.address ?? t(`common:orderType.${order.type}`)}
           </Text>
           <Text weight="semibold" color={costCents ? 'text' : 'textSecondary'} isTabular>
             {formatCents(costCents)}
           </Text>
         </View>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
+        <Text variant="label" color="textSecondary" numberOfLines={lineCount}>
           {t('list.from', { address: order.pickup.address })}
         </Text>
         <View style={[styles.line, styles.wrapping]}>

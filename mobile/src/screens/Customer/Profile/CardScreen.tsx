@@ -40,7 +40,13 @@ export function CardScreen({ navigation }: CustomerScreenProps<'Card'>) {
       title={t('card.title')}
       footer={
         <>
-          {cardSetup.isError && <Notice tone="danger" message={getErrorMessage(cardSetup.error)} />}
+          {cardSetup.isError && (
+            <Notice
+              tone="danger"
+              title={t('card.notSaved')}
+              message={getErrorMessage(cardSetup.error)}
+            />
+          )}
           <Button
             label={t(card ? 'card.replace' : 'card.add')}
             icon="lock-outline"

@@ -7,8 +7,10 @@ import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useConfig } from '@/hooks/useConfig';
 import { spacing } from '@/theme';
 import { formatCents } from '@/utils/money';
+import { formatPhone } from '@/utils/phone';
 
 import { useSupportCall } from './useSupportCall';
 
@@ -31,6 +33,7 @@ interface CancellationDialogProps {
 export function CancellationDialog({ order, onClose }: CancellationDialogProps) {
   const { t } = useTranslation(['tracking', 'common']);
   const supportCall = useSupportCall();
+  const supportPhone = useConfig()?.supportPhone;
   return (
     <Dialog
       isVisible
@@ -38,7 +41,12 @@ export function CancellationDialog({ order, onClose }: CancellationDialogProps) 
       onClose={onClose}
       footer={<Button icon="phone" label={t('common:actions.callSupport')} {...supportCall} />}
     >
-      <Text color="textSecondary">{t('cancellation.message')}</Text>
+      <Text color="textSecondary">
+        {t('cancellation.message')}
+        {supportPhone ? (
+          <Text weight="semibold" selectable>{`\n${formatPhone(supportPhone)}`}</Text>
+        ) : null}
+      </Text>
       <Card accessible style={styles.reference}>
         <Text variant="label" color="textSecondary">
           {t('cancellation.reference')}

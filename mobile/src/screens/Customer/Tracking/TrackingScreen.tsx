@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CustomerOrder } from '@/api/generated';
-import { ErrorState } from '@/components/ErrorState';
+
 import { IconButton } from '@/components/IconButton';
 import { getOrderStage, getStageTitle } from '@/components/order/orderStage';
 import { DriverMarker } from '@/components/order/positionParts';
@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { MapScreen } from '@/components/sheet';
 import { type CustomerScreenProps, useCustomerNavigation } from '@/navigation/types';
 
+import { OrderErrorState } from '../Orders/OrderErrorState';
 import { useOrderQuery } from '../Orders/orderQueries';
 import { useIsAwaitingDispatch } from '../Orders/useIsAwaitingDispatch';
 import { useVisibleDriver } from './driverRetention';
@@ -91,7 +92,7 @@ export function TrackingScreen({ route }: CustomerScreenProps<'Tracking'>) {
   return (
     <Screen title={t('title')}>
       {query.error ? (
-        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+        <OrderErrorState error={query.error} onRetry={() => void query.refetch()} />
       ) : (
         <SheetSkeleton />
       )}

@@ -1,7 +1,7 @@
 import type { CustomerOrder } from '@/api/generated';
 import { getOrderStage, getStageTitle, type OrderStage } from '@/components/order/orderStage';
 import { i18n } from '@/i18n';
-import { getServerTime } from '@/utils/serverClock';
+import { isOrderDue } from '../Orders/isOrderDue';
 
 import { describeHandover } from '../Orders/describeHandover';
 
@@ -15,8 +15,7 @@ const FAILURE_STAGES: OrderStage[] = ['cancelled', 'no_driver', 'cardUpdate'];
 
 function getCurrentStage(order: CustomerOrder): OrderStage {
   if (order.needsCardUpdate) return 'cardUpdate';
-  const isAwaitingDispatch = Date.parse(order.dispatchAt) > getServerTime();
-  return getOrderStage(order, order.scheduledAt !== null && isAwaitingDispatch);
+  return getOrderStage(order, !isOrderDue(order));
 }
 
 function serializeTerms({ type, pickup, dropoff, scheduledAt, totalCents }: CustomerOrder): string {
