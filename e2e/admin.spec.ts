@@ -74,7 +74,7 @@ test.describe('staff', () => {
     const email = createEmail();
     const page = await openAdminPage('/admin/operators');
     await getButton(page, 'Invite an operator').press('Enter');
-    await getDialog(page).getByLabel('First name').focus();
+    await expect(getDialog(page).getByLabel('First name')).toBeFocused();
     for (const text of ['Lina', 'Faure', email]) {
       await page.keyboard.type(text);
       await page.keyboard.press('Tab');

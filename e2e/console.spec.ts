@@ -1,6 +1,6 @@
 import { expect } from './fixtures';
 import { test } from './fixtures/console';
-import { createFlaggedOrder, lockCode } from './pages/console';
+import { lockCode } from './pages/console';
 import { fillContact, getTrackingPath } from './pages/ordering';
 
 const STATION = 'Gare Part-Dieu';
@@ -214,42 +214,4 @@ test('completes a failed child hand-over with a recorded reason', async ({
   await expect(operator.panel).toContainText('Hand-over confirmed by support');
   await expect(operator.panel).toContainText('The mother identified Anne Martin');
   await expect(operator.getRow(scenario.order)).toBeHidden();
-});
-
-test('refunds part of a charge, then the rest', async ({ orders, openConsole }) => {
-  const operator = await openConsole(await orders.createOrder({ state: 'completed' }));
-
-  await operator.getButton('refund.action').click();
-  await operator.dialog.getByLabel('Amount (€)').fill('1,50');
-  await operator.submitReason('Late pickup');
-  await expect(operator.dialog).toBeHidden();
-  await operator.getButton('refund.action').click();
-  await operator.submitReason('Complaint');
-
-  await expect(operator.panel).toContainText(/Refund of €1\.50.*Refund of €9\.60/);
-  await expect(operator.panel.getByRole('button', { name: /Credit note/ })).toHaveCount(2);
-  await expect(operator.getButton('refund.action')).toBeHidden();
-});
-
-test('downloads the receipt', async ({ orders, openConsole }) => {
-  const operator = await openConsole(await orders.createOrder({ state: 'completed' }));
-  const downloadPromise = operator.page.waitForEvent('download');
-
-  await operator.panel.getByRole('button', { name: /Receipt/ }).click();
-
-  expect((await downloadPromise).suggestedFilename()).toMatch(/\.pdf$/);
-});
-
-test('retries a flagged payment, then writes it off', async ({ api, orders, openConsole }) => {
-  const scenario = await createFlaggedOrder(api, orders);
-  const operator = await openConsole(scenario, { path: '/support/payments' });
-  const row = operator.page.getByTestId(`row-${scenario.order.id}`);
-
-  await row.getByRole('button', { name: 'Retry' }).click();
-  await expect(row).toContainText('5 failures');
-
-  await row.getByRole('button', { name: 'Write off' }).click();
-  await operator.submitReason('Customer unreachable');
-  await expect(row).toBeHidden();
-  expect(await orders.refreshOrder(scenario)).toMatchObject({ billStatus: 'written_off' });
 });

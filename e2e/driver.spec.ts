@@ -209,7 +209,7 @@ test.describe('changes by support', () => {
 
     await addPassenger(api, scenario);
 
-    const fields = t('driver:notices.fields.details');
+    const fields = t('driver:notices.fields.passengers');
     await expect(app.getText('driver:notices.edited.message', { fields })).toBeVisible();
   });
 

@@ -38,13 +38,18 @@ export function buildPolygon(ring: number[][]) {
   return { type: 'Polygon', coordinates: [ring] };
 }
 
-export async function importZoneFile(page: Page, t: Translate, geojson: object): Promise<void> {
+/** A string `geojson` is uploaded as it is. */
+export async function importZoneFile(
+  page: Page,
+  t: Translate,
+  geojson: object | string,
+): Promise<void> {
   const chooserPromise = page.waitForEvent('filechooser');
   await getButton(page, t('admin:zone.choose')).click();
   const chooser = await chooserPromise;
   await chooser.setFiles({
     name: 'zone.geojson',
     mimeType: 'application/geo+json',
-    buffer: Buffer.from(JSON.stringify(geojson)),
+    buffer: Buffer.from(typeof geojson === 'string' ? geojson : JSON.stringify(geojson)),
   });
 }

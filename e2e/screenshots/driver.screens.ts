@@ -1,8 +1,10 @@
 import { API_URL, DROPOFF, expect, getNearbyPoint, PICKUP, test } from '../fixtures';
 import { addPassenger } from '../fixtures/orderEdits';
 import { DriverPage } from '../pages/driver';
+import { holdRequests } from '../pages/ordering';
 
 const NOTE = 'Portail vert au fond de la cour, sonnez deux fois.';
+const OFFER_DURATION_MS = 60_000;
 const position = getNearbyPoint(PICKUP);
 
 function getTomorrow(): string {
@@ -46,11 +48,11 @@ test('secondary screens', async ({ api, openWindow, t, captureScreen }) => {
 for (const [name, path] of Object.entries({ home: '/', history: '/driver/history' })) {
   test(`${name} loading and error`, async ({ api, openWindow, t, captureScreen }) => {
     let failRequests = () => {};
-    const failure = new Promise<void>((resolve) => (failRequests = resolve));
     const page = await openWindow(await api.createAccount('driver'), {
       path,
-      preparePage: (newPage) =>
-        newPage.route(`${API_URL}/driver/**`, (route) => failure.then(() => route.abort())),
+      preparePage: async (newPage) => {
+        failRequests = await holdRequests(newPage, `${API_URL}/driver/**`, 500, 'internal_error');
+      },
     });
     await expect(page.getByRole('progressbar').last()).toBeVisible();
     await captureScreen(page, `${name}-loading`);
@@ -62,11 +64,28 @@ for (const [name, path] of Object.entries({ home: '/', history: '/driver/history
 
 for (const [name, path] of Object.entries({ offer: '/', 'offer-overlay': '/driver/profile' })) {
   test(name, async ({ api, orders, openWindow, t, captureScreen }) => {
-    const city = await api.leaseCity();
-    const driver = await api.createAccount('driver', { cityName: city.name });
-    await orders.startDuty(driver, getNearbyPoint(city.pickup));
-    await orders.createOrder({ city, driver, type: 'delivery', quote: { parcelSize: 'M' } });
-    const page = await openWindow(driver, { path, position: getNearbyPoint(city.pickup) });
+    // The development map draws Lyon, where dispatch is off, so the offer is added to the shift.
+    const { order, driver } = await orders.createOrder({
+      type: 'delivery',
+      quote: { parcelSize: 'M' },
+    });
+    await orders.startDuty(driver, position);
+    const shift = await api.get<object>(driver, '/driver/shift');
+    const offer = {
+      ...order,
+      orderId: order.id,
+      approachS: 180,
+      offeredAt: new Date().toISOString(),
+      expiresAt: new Date(Date.now() + OFFER_DURATION_MS).toISOString(),
+    };
+    const page = await openWindow(driver, {
+      path,
+      position,
+      preparePage: (newPage) =>
+        newPage.route(`${API_URL}/driver/shift`, (route) =>
+          route.fulfill({ json: { ...shift, offer } }),
+        ),
+    });
     await expect(new DriverPage(page, t).getButton('driver:proposal.accept')).toBeVisible();
     await captureScreen(page, name);
   });

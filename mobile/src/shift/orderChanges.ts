@@ -8,6 +8,7 @@ import {
   useOrderNoticesStore,
 } from '@/stores/orderNotices';
 import { useSessionStore } from '@/stores/session';
+import { isSameJson } from '@/utils/isSameJson';
 import { getServerTime } from '@/utils/serverClock';
 
 const RECENT_ORDER_COUNT = 10;
@@ -20,12 +21,16 @@ const fieldSelectors: [EditedField, (order: DriverOrder) => unknown][] = [
   ['time', (order) => order.scheduledAt],
   ['pickup', (order) => order.pickup],
   ['dropoff', (order) => order.dropoff],
-  ['details', (order) => [order.passengers, order.parcelSize, order.tourMinutes, order.contacts]],
+  ['passengers', (order) => order.passengers],
+  ['parcel', (order) => order.parcelSize],
+  ['duration', (order) => order.tourMinutes],
+  ['contacts', (order) => ({ ...order.contacts, note: null })],
+  ['note', (order) => order.contacts?.note],
 ];
 
 function listEditedFields(previous: DriverOrder, current: DriverOrder): EditedField[] {
   return fieldSelectors
-    .filter(([, select]) => JSON.stringify(select(previous)) !== JSON.stringify(select(current)))
+    .filter(([, select]) => !isSameJson(select(previous), select(current)))
     .map(([field]) => field);
 }
 

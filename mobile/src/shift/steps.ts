@@ -1,4 +1,5 @@
 import type { CodeKind, DriverOrder, OrderState, OrderType, Shift } from '@/api/generated';
+import { hasHandover } from '@/components/order/handover';
 import type { QueuedStep } from '@/stores/stepQueue';
 import { getServerTime } from '@/utils/serverClock';
 
@@ -10,8 +11,7 @@ export const MAX_CODE_ATTEMPTS = 5;
 /** The server's rule, repeated for the states that the device reaches without a connection. */
 function getRequiredCodeKind(type: OrderType, state: OrderState): CodeKind | null {
   if (state === (type === 'pickup' ? 'in_progress' : 'arrived')) return 'pickup';
-  const hasHandover = type === 'child' || type === 'delivery';
-  return state === 'in_progress' && hasHandover ? 'handover' : null;
+  return state === 'in_progress' && hasHandover(type) ? 'handover' : null;
 }
 
 function advanceOrder(order: DriverOrder, state: OrderState): DriverOrder {

@@ -12,9 +12,11 @@ export const driver = {
   },
   duty: {
     offTitle: 'Bonjour {{name}}',
-    offSubtitle: '{{vehicle}} · votre position n’est pas partagée',
+    offSubtitle: '{{vehicle}} · position non partagée',
     onTitle: 'En attente de commande',
     onSubtitle: 'Le téléphone sonnera, même verrouillé.',
+    onSubtitleWeb: 'Gardez cette page ouverte.',
+    outsideZone: 'Vous êtes hors de la zone de {{city}}, d’où partent vos commandes.',
     start: 'Prendre mon service',
     starting: 'Recherche de votre position…',
     end: 'Terminer mon service',
@@ -72,7 +74,7 @@ export const driver = {
       tour: 'Nouvelle visite',
     },
     approach: 'à {{duration}} de vous',
-    assigned: 'attribuée par le service client',
+    assigned: 'via le service client',
     timeLeft: 'Temps pour répondre',
     seconds: '{{seconds}} s',
     scheduled: 'Départ prévu : {{time}}',
@@ -116,7 +118,7 @@ export const driver = {
     pending_one: '{{count}} étape enregistrée. Elle partira au retour du réseau.',
     pending_other: '{{count}} étapes enregistrées. Elles partiront au retour du réseau.',
     refused: 'Une étape n’a pas été enregistrée. {{reason}}',
-    needsConnection: 'Cette étape attend la réponse du serveur. Réessayez au retour du réseau.',
+    needsConnection: 'Cette étape demande une connexion. Réessayez au retour du réseau.',
   },
   code: {
     title: { pickup: 'Code de départ', handover: 'Code de remise', parcel: 'Code du client' },
@@ -188,14 +190,18 @@ export const driver = {
     edited: { title: 'Commande modifiée', message: 'Ce qui a changé : {{fields}}.' },
     scheduled: {
       title: 'Nouvelle réservation',
-      message: 'Pour l’accepter, soyez en service dès {{time}}.',
+      message: 'Pour l’accepter, soyez en service ce jour-là dès {{time}}.',
     },
     fields: {
       type: 'le type',
       time: 'l’heure',
       pickup: 'le départ',
       dropoff: 'l’arrivée',
-      details: 'les détails',
+      passengers: 'le nombre de passagers',
+      parcel: 'la taille du colis',
+      duration: 'la durée',
+      contacts: 'les contacts',
+      note: 'la note',
     },
   },
   earlyCompletion: {
@@ -208,12 +214,12 @@ export const driver = {
   completed: {
     title: 'Commande terminée',
     nothingToCollect: 'Rien à encaisser : le paiement est automatique.',
-    continue: 'Prêt pour la suite',
+    continue: 'Passer à la suite',
   },
   upcoming: {
     emptyTitle: 'Aucune commande à venir',
     emptyMessage: 'Les réservations que le service client vous attribue apparaîtront ici.',
-    acceptFrom: 'À accepter dès {{time}}, en service',
+    acceptFrom: 'Soyez en service dès {{time}} pour l’accepter',
   },
   history: {
     week: '7 derniers jours',

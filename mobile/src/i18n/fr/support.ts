@@ -81,7 +81,7 @@ export const support = {
     handover: {
       code: 'Remise vérifiée par code à {{time}}.',
       receiver_name: 'Remis sans code à {{name}}, à {{time}}.',
-      support: 'Remise confirmée par le support à {{time}}.',
+      support: 'Remise confirmée par le service client à {{time}}.',
     },
     notFound: {
       title: 'Commande introuvable',
@@ -108,7 +108,6 @@ export const support = {
     available: 'libre',
     none: 'Aucun conducteur libre dans cette ville. La liste se met à jour en direct.',
     position: '{{travelTime}} · position il y a {{age}}',
-    seconds: '{{count}} s',
     noPosition: 'Position inconnue',
     offDuty: 'Hors service pour le moment',
     offerPending: 'offre en cours',
@@ -128,7 +127,7 @@ export const support = {
   },
   codes: {
     title: 'Codes',
-    pickup: 'Code de prise en charge',
+    pickup: 'Code de départ',
     handover: 'Code de remise',
     locked: 'Bloqué',
     attempts_one: '{{count}} essai restant',
@@ -169,7 +168,7 @@ export const support = {
       other: 'Autre incident',
     },
     childInstructions:
-      'Le conducteur reste avec l’enfant. Appelez le contact à l’arrivée, puis le client. Seul le support peut terminer.',
+      'Le conducteur reste avec l’enfant. Appelez le contact à l’arrivée, puis le client. Seul un opérateur peut terminer.',
     open: {
       action: 'Incident',
       title: 'Ouvrir un incident',
@@ -206,6 +205,7 @@ export const support = {
     title: 'Modifier {{reference}}',
     type: 'Type de commande',
     locked: 'Ne peut plus changer à cette étape.',
+    timeLocked: 'Le conducteur est parti : l’horaire ne peut plus changer.',
     chooseAddress: 'Choisissez une adresse dans la liste.',
     currentPrice: 'Prix actuel',
     newPrice: 'Nouveau prix',

@@ -6,7 +6,7 @@ import { getNotificationPermission, requestNotificationPermission } from './noti
 import { startTracking } from './tracking';
 
 /** Why customers may not see a driver who is on duty, or why the driver may miss an offer. */
-export type TrackingIssue = 'denied' | 'unavailable' | 'approximate' | 'notificationsDenied';
+type TrackingIssue = 'denied' | 'unavailable' | 'approximate' | 'notificationsDenied';
 
 export const useTrackingIssueStore = create<{ issue: TrackingIssue | null }>(() => ({
   issue: null,

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DayFigures } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing } from '@/theme';
 import { formatDistance } from '@/utils/format';
 import { formatCents } from '@/utils/money';
-
-/** Below this screen width, three large figures do not fit on one line. */
-const MIN_WIDE_WIDTH = 360;
 
 interface FiguresProps {
   title: string;
@@ -21,7 +19,7 @@ interface FiguresProps {
 /** The takings, order count and distance of a period. */
 export function Figures({ title, figures, children }: FiguresProps) {
   const { t } = useTranslation('driver');
-  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
+  const isSmallScreen = useIsSmallScreen();
   const cells = [
     { label: t('figures.revenue'), value: formatCents(figures.revenueCents) },
     { label: t('figures.orders'), value: String(figures.orderCount) },
@@ -35,7 +33,7 @@ export function Figures({ title, figures, children }: FiguresProps) {
       <View style={styles.cells}>
         {cells.map(({ label, value }) => (
           <View key={label} accessible role="group" aria-label={`${label}, ${value}`}>
-            <Text variant={isNarrow ? 'body' : 'title'} weight="semibold" isTabular>
+            <Text variant={isSmallScreen ? 'body' : 'title'} weight="semibold" isTabular>
               {value}
             </Text>
             <Text variant="caption" color="textSecondary">
@@ -55,6 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    rowGap: spacing.sm,
+    columnGap: spacing.lg,
   },
 });

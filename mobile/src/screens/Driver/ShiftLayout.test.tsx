@@ -103,7 +103,7 @@ describe('offer', () => {
     await renderOffer();
     mockNetworkError('post', ACCEPT_PATH);
     await pressWhenEnabled('Accept');
-    expect(await screen.findByText(/needs the server’s answer/)).toBeOnTheScreen();
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
 
   test('appears over another screen, and leads to the map when accepted', async () => {
@@ -198,7 +198,9 @@ describe('notices', () => {
     await renderOrder();
     const dropoff = { address: 'Gare Part-Dieu', lat: 45.76, lon: 4.86 };
     publishShift({ activeOrder: buildDriverOrder({ dropoff, passengers: 2 }) });
-    expect(await screen.findByText('What changed: the drop-off, the details.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('What changed: the drop-off, the number of passengers.'),
+    ).toBeOnTheScreen();
   });
 
   test('reports a new upcoming order', async () => {

@@ -18,7 +18,7 @@ export function HistoryRow({ order }: { order: DriverOrder }) {
       <OrderTypeTile type={type} isAccented={false} />
       <View style={styles.fill}>
         <View style={styles.firstLine}>
-          <Text weight="medium" numberOfLines={2} style={styles.fill}>
+          <Text weight="medium" style={styles.fill}>
             {(dropoff ?? pickup).address}
           </Text>
           {state === 'completed' ? (

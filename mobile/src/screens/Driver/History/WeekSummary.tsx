@@ -5,20 +5,10 @@ import type { DayFigures } from '@/api/generated';
 import { BarChart } from '@/components/BarChart';
 import { spacing } from '@/theme';
 import { formatRelativeDay, formatWeekday } from '@/utils/dates';
-import { formatNumber } from '@/utils/locale';
 import { formatCents } from '@/utils/money';
+import { formatWholeEuros } from '@/utils/wholeEuros';
 
 import { Figures } from '../Figures';
-
-/** Seven captions with cents do not fit on a small phone. */
-function formatWholeEuros(cents: number): string {
-  return formatNumber(cents / 100, {
-    style: 'currency',
-    currency: 'EUR',
-    maximumFractionDigits: 0,
-    minimumFractionDigits: 0,
-  });
-}
 
 export function WeekSummary({ days }: { days: DayFigures[] }) {
   const { t } = useTranslation('driver');

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
+import bundledCities from '@/api/generated/cities.json';
 import { useDriverPositionStore } from '@/stores/driverPosition';
 import { useSessionStore } from '@/stores/session';
 import {
@@ -15,7 +16,7 @@ import {
 } from '@/testing/driverApp';
 import { DRIVER_POSITION } from '@/testing/driverData';
 import { denyLocation, mockLocationPermission } from '@/testing/location';
-import { mockError, mockNetworkError, mockRequest } from '@/testing/server';
+import { mockError, mockGet, mockNetworkError, mockRequest } from '@/testing/server';
 
 jest.mock('expo-location');
 
@@ -136,6 +137,14 @@ describe('on duty', () => {
     jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce({ granted: false });
     renderDriverApp();
     expect(await screen.findByText(/will not ring when locked/)).toBeOnTheScreen();
+  });
+
+  test('warns outside the zone of the driver’s city', async () => {
+    mockGet('/cities', bundledCities);
+    renderDriverApp();
+    await screen.findByText('On duty');
+    act(() => useDriverPositionStore.setState({ position: { lat: 51.5, lon: -0.12 } }));
+    expect(screen.getByText(/You are outside the Lyon area/)).toBeOnTheScreen();
   });
 
   test('warns when the last fix is over a minute old', async () => {

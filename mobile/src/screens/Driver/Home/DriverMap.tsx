@@ -5,11 +5,10 @@ import type { DriverOrder, Offer, Shift } from '@/api/generated';
 import { getZonePoints, type MapCamera, VehicleMarker, ZonePolygon } from '@/components/map';
 import { getLegCamera, type Leg, TripMapContent } from '@/components/order/TripMapContent';
 import { MapScreen } from '@/components/sheet';
-import { useCities } from '@/location/cities';
 import { useDriverPositionStore } from '@/stores/driverPosition';
-import { useCurrentUser } from '@/stores/session';
 
 import { getNextPlace } from '../Order/OrderHeading';
+import { useDriverCity } from './useDriverCity';
 
 interface DriverMapProps {
   shift: Shift | undefined;
@@ -33,8 +32,7 @@ function getLeg(trip: Offer | DriverOrder): Leg {
 /** Subscribes to the position itself, so that a fix does not re-render the sheet. */
 export function DriverMap({ shift, trip, ...screenProps }: DriverMapProps) {
   const { t } = useTranslation('driver');
-  const cityName = useCurrentUser().driver?.cityName;
-  const zone = useCities().find(({ name }) => name === cityName)?.zone;
+  const zone = useDriverCity()?.zone;
   const devicePosition = useDriverPositionStore((state) => state.position);
   const position = shift?.onDuty ? (devicePosition ?? shift.position) : null;
   const order = isAccepted(trip) ? trip : null;

@@ -14,6 +14,7 @@ import { formatRelativeDateTime } from '@/utils/dates';
 import { Figures } from '../Figures';
 import { useDriverNavigation } from '../navigation';
 import { StatusIcon } from '../StatusIcon';
+import { OutsideZoneNotice } from './OutsideZoneNotice';
 import { PermissionDialog } from './PermissionDialog';
 import { ShiftWarnings } from './ShiftWarnings';
 import { type PositionFailure, useDutySwitch } from './useDutySwitch';
@@ -63,10 +64,11 @@ export function DutySheet({ shift }: { shift: Shift }) {
           <>
             <SheetHeading
               title={t('duty.onTitle')}
-              subtitle={t('duty.onSubtitle')}
+              subtitle={t(Platform.OS === 'web' ? 'duty.onSubtitleWeb' : 'duty.onSubtitle')}
               trailing={<StatusIcon name="radar" tone="accent" />}
             />
             <ShiftWarnings />
+            <OutsideZoneNotice />
           </>
         ) : (
           <>

@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
 import { Notice } from '@/components/Notice';
+import { POSITION_DELAY_THRESHOLD_MS } from '@/components/order/positionParts';
 import { showToast } from '@/components/Toast';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { resolveTrackingIssue, useTrackingIssueStore } from '@/location/driver/trackingIssues';
 import { useDriverPositionStore } from '@/stores/driverPosition';
 import { useStepQueueStore } from '@/stores/stepQueue';
 
-/** The age from which customers see "Position delayed". */
-const MAX_FIX_AGE_MS = 60_000;
-
 function TrackingWarning() {
   const { t } = useTranslation(['driver', 'common']);
   const issue = useTrackingIssueStore((state) => state.issue);
   const fixTime = useDriverPositionStore((state) => state.fixTime);
-  const isFixLost = useHasPassed(fixTime, MAX_FIX_AGE_MS);
+  const isFixLost = useHasPassed(fixTime, POSITION_DELAY_THRESHOLD_MS);
   const resolution = useMutation({
     mutationFn: resolveTrackingIssue,
     onError: (error) => showToast(getErrorMessage(error), 'error'),

@@ -76,14 +76,14 @@ describe('pickup code', () => {
   test('says beforehand that it needs the server when offline', async () => {
     await openCodeDialog(buildPickupStep());
     setOffline();
-    expect(screen.getByText(/needs the server’s answer/)).toBeOnTheScreen();
+    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   });
 
   test('keeps the code for another try after a lost request', async () => {
     await openCodeDialog(buildPickupStep());
     mockStateChanges(() => HttpResponse.error());
     enterCode('0472');
-    await screen.findByText(/needs the server’s answer/);
+    await screen.findByText(/needs a connection/);
 
     const changes = mockStateChanges();
     await pressWhenEnabled('Check the code');

@@ -23,9 +23,14 @@ function ContactRow({ contact: { role, name, phone } }: { contact: Contact }) {
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="label" color="textSecondary">
-          {isSupport ? phoneText : `${t(`contacts.${role}`)} · ${phoneText}`}
-        </Text>
+        <View style={styles.details}>
+          {!isSupport && (
+            <Text variant="label" color="textSecondary">
+              {t(`contacts.${role}`)}
+            </Text>
+          )}
+          <Text variant="label">{phoneText}</Text>
+        </View>
       </View>
       <IconButton
         icon="phone"
@@ -54,4 +59,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.sm, paddingRight: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

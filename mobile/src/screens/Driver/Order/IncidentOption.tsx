@@ -57,6 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.iconButton,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.input,
     backgroundColor: colors.card,

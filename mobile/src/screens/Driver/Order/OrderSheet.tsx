@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { describeTrip } from '@/components/order/describeTrip';
 import { RouteCard } from '@/components/RouteCard';
 import { Sheet } from '@/components/sheet';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { isAwaitingSupport } from '@/shift/steps';
 import { enqueueStep } from '@/shift/stepSender';
 import { useCurrentUser } from '@/stores/session';
@@ -57,8 +58,23 @@ function OrderDetails({ order }: { order: DriverOrder }) {
 function StepSheet({ order, footer }: { order: DriverOrder; footer: ReactNode }) {
   const { t } = useTranslation('driver');
   const { incident, startedAt, tourMinutes } = order;
+  const contactList = <ContactList contacts={listContacts(order).slice(0, 1)} />;
+  // On a small screen, instructions and the contact together would leave no room for the map.
+  const hasInstructions = Boolean(order.contacts?.childName || order.contacts?.note);
+  const isCondensed = useIsSmallScreen() && hasInstructions;
+  const details = (
+    <>
+      {isCondensed && (
+        <>
+          {contactList}
+          <OrderLoad order={order} />
+        </>
+      )}
+      <OrderDetails order={order} />
+    </>
+  );
   return (
-    <Sheet testID="order-sheet" footer={footer} details={<OrderDetails order={order} />}>
+    <Sheet testID="order-sheet" footer={footer} details={details}>
       <OrderHeading order={order} />
       <ShiftWarnings />
       {incident && (
@@ -71,9 +87,9 @@ function StepSheet({ order, footer }: { order: DriverOrder; footer: ReactNode })
       {startedAt && tourMinutes ? (
         <TourTimer startedAt={startedAt} tourMinutes={tourMinutes} />
       ) : null}
-      <ContactList contacts={listContacts(order).slice(0, 1)} />
+      {!isCondensed && contactList}
       <OrderInstructions order={order} />
-      <OrderLoad order={order} />
+      {!isCondensed && <OrderLoad order={order} />}
       {order.state !== 'in_progress' && <PickupTime scheduledAt={order.scheduledAt} />}
     </Sheet>
   );
@@ -139,7 +155,7 @@ const useStyles = createStyles(({ colors }) => ({
   footer: { flexDirection: 'row', gap: spacing.sm },
   incidentButton: {
     width: sizes.driverButton,
-    height: sizes.driverButton,
+    height: 'auto',
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },

@@ -48,7 +48,8 @@ export function ProposalActions({ proposal }: { proposal: Proposal }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  // With large text, Accept wraps onto its own line above Decline.
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   decline: { flexGrow: 1 },
   accept: { flexGrow: 3 },
 });

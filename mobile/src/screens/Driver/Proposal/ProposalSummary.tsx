@@ -4,6 +4,7 @@ import { describeTrip } from '@/components/order/describeTrip';
 import { SheetHeading } from '@/components/order/SheetHeading';
 import { RouteCard } from '@/components/RouteCard';
 import { Text } from '@/components/Text';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import type { Proposal } from '@/shift/proposal';
 import { formatDuration } from '@/utils/format';
 import { formatCents } from '@/utils/money';
@@ -16,6 +17,7 @@ import { CountdownBar } from './CountdownBar';
 
 export function ProposalSummary({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation('driver');
+  const isSmallScreen = useIsSmallScreen();
   const { source, trip } = proposal;
   const { passengers, parcelSize, distanceM, durationS, tourMinutes, scheduledAt } = trip;
   const approachS = source === 'offer' ? trip.approachS : null;
@@ -32,7 +34,9 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
       <SheetHeading
         title={t(`proposal.title.${trip.type}`)}
         subtitle={subtitle.filter(Boolean).join(' · ')}
-        trailing={<Text variant="display">{formatCents(trip.totalCents)}</Text>}
+        trailing={
+          <Text variant={isSmallScreen ? 'title' : 'display'}>{formatCents(trip.totalCents)}</Text>
+        }
       />
       <CountdownBar expiresAt={proposal.expiresAt} durationS={proposal.durationS} />
       <RouteCard pickup={trip.pickup.address} dropoff={trip.dropoff?.address} />
@@ -43,8 +47,8 @@ export function ProposalSummary({ proposal }: { proposal: Proposal }) {
       <PickupTime scheduledAt={scheduledAt} />
       {source === 'assignment' && (
         <>
-          <ContactList contacts={listContacts(trip).slice(0, 1)} />
           <OrderInstructions order={trip} />
+          <ContactList contacts={listContacts(trip).slice(0, 1)} />
         </>
       )}
     </>

@@ -11,7 +11,7 @@ import { OperatorsScreen } from './Staff/OperatorsScreen';
 export const driversPage: ConsolePage = {
   name: 'Drivers',
   path: 'support/drivers',
-  icon: 'rickshaw-electric',
+  icon: 'bike',
   getLabel: () => i18n.t('admin:pages.drivers'),
   component: DriversScreen,
 };

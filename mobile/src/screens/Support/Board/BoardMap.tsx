@@ -19,12 +19,10 @@ import type { Coordinates } from '@/location/coordinates';
 import { spacing } from '@/theme';
 
 import { liveQueryOptions } from '../liveQueries';
-import { useIsCompact } from '../shell/useIsCompact';
+import { STALE_POSITION_AGE_MS } from '../positionAge';
+import { CityMarkers } from './CityMarkers';
 import { isOrderOpen } from './useBoardOrders';
 
-/** Automatic dispatch ignores a driver whose position is older than this. */
-const STALE_POSITION_AGE_MS = 120_000;
-const MAX_COMPACT_LABEL_COUNT = 12;
 const MAP_PADDING = {
   top: spacing.lg,
   bottom: spacing.lg,
@@ -92,7 +90,6 @@ export function BoardMap({
   onOpenOrder,
 }: BoardMapProps) {
   const { t } = useTranslation('support');
-  const isCompact = useIsCompact();
   const { data: drivers = [] } = useQuery({
     ...listFleetDriversOptions({
       query: { cityId: selectedOrder?.cityId ?? cityId, onDutyOnly: true },
@@ -121,24 +118,7 @@ export function BoardMap({
   if (!selectedOrder && framedCities.length > 1) {
     return (
       <MapView {...mapProps}>
-        {framedCities.map((city) => {
-          const cityOrders = orders.filter((order) => order.cityId === city.id);
-          return (
-            <OrderMarker
-              key={city.id}
-              testID="city-marker"
-              position={city.center}
-              label={
-                isCompact && framedCities.length > MAX_COMPACT_LABEL_COUNT
-                  ? undefined
-                  : [city.name, cityOrders.length].filter(Boolean).join(' · ')
-              }
-              accessibilityLabel={city.name}
-              tone={cityOrders.some((order) => order.attentionReason) ? 'warning' : 'accent'}
-              onPress={() => onSelectCity(city.id)}
-            />
-          );
-        })}
+        <CityMarkers cities={framedCities} orders={orders} onSelectCity={onSelectCity} />
       </MapView>
     );
   }

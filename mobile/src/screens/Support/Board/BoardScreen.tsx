@@ -14,6 +14,7 @@ import { createStyles, spacing } from '@/theme';
 
 import { CityFilter } from '../components/CityFilter';
 import { KeyHint } from '../components/KeyHint';
+import { SEARCH_DEBOUNCE_MS } from '../components/SearchField';
 import { liveQueryOptions, useOrderEvents } from '../liveQueries';
 import type { SupportScreenProps } from '../navigation';
 import { OrderPanel } from '../Order/OrderPanel';
@@ -27,7 +28,6 @@ import { QueueTabs } from './QueueTabs';
 import { useBoardOrders } from './useBoardOrders';
 import { useRowFocus } from './useRowFocus';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const CITIES_POLL_INTERVAL_MS = 30_000;
 
 export function BoardScreen({ navigation, route }: SupportScreenProps<'Board'>) {

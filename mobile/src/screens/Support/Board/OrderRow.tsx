@@ -23,6 +23,7 @@ export function OrderRow({ order, cityName, isSelected, ...props }: OrderRowProp
   const { t } = useTranslation(['support', 'common']);
   const styles = useStyles();
   const isChildWaiting = order.attentionReason === 'handover_failed';
+  const isUnfulfilled = order.state === 'cancelled' || order.state === 'no_driver';
   const tourDuration = order.tourMinutes && formatDuration(order.tourMinutes * 60);
   const details = [
     formatRelativeDateTime(order.serviceAt),
@@ -58,7 +59,7 @@ export function OrderRow({ order, cityName, isSelected, ...props }: OrderRowProp
         <Text variant="label" numberOfLines={1} style={styles.flexible}>
           {[order.pickup.address, order.dropoff?.address].filter(Boolean).join(' → ')}
         </Text>
-        <Text variant="label" isTabular>
+        <Text variant="label" isTabular style={isUnfulfilled && styles.voidAmount}>
           {formatCents(order.totalCents)}
         </Text>
       </View>
@@ -95,4 +96,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexible: { flex: 1 },
+  voidAmount: { color: colors.textSecondary, textDecorationLine: 'line-through' },
 }));

@@ -12,8 +12,6 @@ import { SearchField } from '../components/SearchField';
 import { useShortcut } from '../useShortcut';
 import { getBoardOrdersOptions, isOrderOpen } from './useBoardOrders';
 
-const MAX_SEARCH_LENGTH = 60;
-
 interface OrderSearchProps {
   inputRef: RefObject<TextInput | null>;
   text: string;
@@ -50,7 +48,6 @@ export function OrderSearch({
       ref={inputRef}
       label={t('board.search')}
       value={text}
-      maxLength={MAX_SEARCH_LENGTH}
       trailing={<KeyHint keyName="/" />}
       onChangeText={onChangeText}
       onSubmitEditing={() => text.trim() && firstMatch.mutate(text.trim())}

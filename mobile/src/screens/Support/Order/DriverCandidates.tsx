@@ -16,7 +16,9 @@ import { showToast } from '@/components/Toast';
 import { useServerTime } from '@/hooks/useServerTime';
 import { formatDuration } from '@/utils/format';
 
+import { getFullName } from '../fullName';
 import { liveQueryOptions, refreshOrder } from '../liveQueries';
+import { formatPositionAge } from '../positionAge';
 import { DetailRow } from './Section';
 
 const INITIAL_CANDIDATE_COUNT = 4;
@@ -47,8 +49,7 @@ export function DriverCandidates({ order, onAssigned }: DriverCandidatesProps) {
   function describePosition({ onDuty, lastFixAt, travelTimeS }: DriverCandidate): string {
     if (!onDuty) return t('driver.offDuty');
     if (lastFixAt === null || travelTimeS === null) return t('driver.noPosition');
-    const ageS = Math.max(0, Math.round((now - Date.parse(lastFixAt)) / 1000));
-    const age = ageS < 60 ? t('driver.seconds', { count: ageS }) : formatDuration(ageS);
+    const age = formatPositionAge(now - Date.parse(lastFixAt));
     return t('driver.position', { travelTime: formatDuration(travelTimeS), age });
   }
 
@@ -62,7 +63,7 @@ export function DriverCandidates({ order, onAssigned }: DriverCandidatesProps) {
       >
         <Button
           label={t('driver.assign')}
-          aria-label={t('driver.assignTo', { name: `${driver.firstName} ${driver.lastName}` })}
+          aria-label={t('driver.assignTo', { name: getFullName(driver) })}
           testID={`assign-${driver.id}`}
           variant={index === 0 ? 'primary' : 'secondary'}
           size="small"

@@ -29,7 +29,8 @@ export function DriverSection({ order, onAction }: OrderSectionProps) {
       >
         <PhoneLink phone={driver.phone} />
       </DetailRow>
-      {!order.endedAt && (
+      {/* A failed child hand-over has its own actions, in the alert. */}
+      {!order.endedAt && order.attentionReason !== 'handover_failed' && (
         <ButtonRow>
           {isReplaceable && (
             <>

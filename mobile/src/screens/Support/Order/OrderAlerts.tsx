@@ -11,6 +11,12 @@ import { formatTime } from '@/utils/dates';
 
 import type { OrderSectionProps } from './orderAction';
 
+const WARNINGS = [
+  { reason: 'code_locked', icon: 'lock-outline', key: 'codeLocked' },
+  { reason: 'position_lost', icon: 'signal-off', key: 'positionLost' },
+  { reason: 'payment_declined', icon: 'credit-card-off-outline', key: 'paymentDeclined' },
+] as const;
+
 function IncidentAlert({ order, incident, onAction }: OrderSectionProps & { incident: Incident }) {
   const { t } = useTranslation('support');
   const styles = useStyles();
@@ -60,31 +66,16 @@ function IncidentAlert({ order, incident, onAction }: OrderSectionProps & { inci
 export function OrderAlerts({ order, onAction }: OrderSectionProps) {
   const { t } = useTranslation('support');
   const { incident, attentionReason, cancelReason, handover } = order;
+  const warning = WARNINGS.find(({ reason }) => reason === attentionReason);
   return (
     <>
       {incident && <IncidentAlert order={order} incident={incident} onAction={onAction} />}
-      {attentionReason === 'code_locked' && (
+      {warning && (
         <Notice
           tone="warning"
-          icon="lock-outline"
-          title={t('attention.code_locked')}
-          message={t('order.codeLocked')}
-        />
-      )}
-      {attentionReason === 'position_lost' && (
-        <Notice
-          tone="warning"
-          icon="signal-off"
-          title={t('attention.position_lost')}
-          message={t('order.positionLost')}
-        />
-      )}
-      {attentionReason === 'payment_declined' && (
-        <Notice
-          tone="warning"
-          icon="credit-card-off-outline"
-          title={t('attention.payment_declined')}
-          message={t('order.paymentDeclined')}
+          icon={warning.icon}
+          title={t(`attention.${warning.reason}`)}
+          message={t(`order.${warning.key}`)}
         />
       )}
       {Boolean(cancelReason) && (

@@ -9,6 +9,7 @@ import { createStyles, spacing } from '@/theme';
 
 import { AttentionBadge } from '../components/AttentionBadge';
 import { PhoneLink } from '../components/PhoneLink';
+import { getFullName } from '../fullName';
 import { useShortcut } from '../useShortcut';
 import { CodesSection } from './CodesSection';
 import { ContactsSection } from './ContactsSection';
@@ -50,9 +51,7 @@ export function OrderDetail({ onClose, ...props }: OrderSectionProps & { onClose
         </View>
         <View style={styles.row}>
           <Text variant="label" color="textSecondary" style={styles.customerName}>
-            {customer.isDeleted
-              ? t('order.deletedCustomer')
-              : `${customer.firstName} ${customer.lastName}`}
+            {customer.isDeleted ? t('order.deletedCustomer') : getFullName(customer)}
           </Text>
           <PhoneLink phone={customer.phone} />
         </View>

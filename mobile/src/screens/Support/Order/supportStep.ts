@@ -1,4 +1,5 @@
 import type { SupportOrder } from '@/api/generated';
+import { hasHandover } from '@/components/order/handover';
 
 interface SupportStep {
   name: 'start' | 'complete' | 'handover';
@@ -9,6 +10,5 @@ interface SupportStep {
 export function getSupportStep({ state, type }: SupportOrder): SupportStep | null {
   if (state === 'arrived') return { name: 'start', state: 'in_progress' };
   if (state !== 'in_progress') return null;
-  const hasHandover = type === 'child' || type === 'delivery';
-  return { name: hasHandover ? 'handover' : 'complete', state: 'completed' };
+  return { name: hasHandover(type) ? 'handover' : 'complete', state: 'completed' };
 }

@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 import { formatRelativeDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
-import { type Column, DataTable, TwoLineCell } from '../components/DataTable';
+import { type Column, DataTable, DataTableSkeleton, TwoLineCell } from '../components/DataTable';
 import { LoadMoreButton } from '../components/LoadMoreButton';
 import { PageLayout } from '../components/PageLayout';
 import { PhoneLink } from '../components/PhoneLink';
@@ -121,7 +121,7 @@ export function PaymentsScreen({ navigation, route }: SupportScreenProps<'Paymen
         </>
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DataTableSkeleton />}>
         {({ pages }) => {
           const bills = pages.flatMap((page) => page.items);
           return bills.length === 0 ? (

@@ -16,6 +16,7 @@ import { ActionDialog } from '../components/ActionDialog';
 import { reasonSchema } from '../components/ReasonDialog';
 import { selectAllText } from '../components/selectAllText';
 import { refreshOrder } from '../liveQueries';
+import { createRefundId } from './refundId';
 
 const MAX_AMOUNT_LENGTH = 12;
 
@@ -42,7 +43,7 @@ export function RefundDialog({ payments, onClose }: RefundDialogProps) {
   const { t } = useTranslation('support');
   const { bill, refundableCents } = payments;
   // The idempotency key: a request repeated after a lost reply refunds nothing more.
-  const [refundId, setRefundId] = useState(() => crypto.randomUUID());
+  const [refundId, setRefundId] = useState(createRefundId);
   const form = useForm({
     defaultValues: { amountCents: formatEuroInput(refundableCents), reason: '' },
     resolver: zodResolver(createRefundSchema(refundableCents)),
@@ -55,7 +56,7 @@ export function RefundDialog({ payments, onClose }: RefundDialogProps) {
       body: { id: refundId, ...values },
     }).finally(() => refreshOrder(bill.orderId));
     if (refund.status === 'failed') {
-      setRefundId(crypto.randomUUID());
+      setRefundId(createRefundId());
       return form.setError('root', { message: t('refund.failed') });
     }
     showToast(t(`refund.${refund.status}`, { amount: formatCents(refund.amountCents) }));

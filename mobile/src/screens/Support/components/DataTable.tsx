@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { createStyles, radius, sizes, spacing } from '@/theme';
+
+const SKELETON_ROW_COUNT = 6;
+const SKELETON_CELL_WIDTHS = ['22%', '12%', '14%', '8%'] as const;
 
 export interface Column<Row> {
   title: string;
@@ -73,6 +78,23 @@ export function DataTable<Row>({ label, columns, rows, getRowKey }: DataTablePro
   );
 }
 
+export function DataTableSkeleton() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.table}>
+      <View style={styles.header} />
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, styles.body, styles.skeletonRow]}>
+          {SKELETON_CELL_WIDTHS.map((width) => (
+            <Skeleton key={width} width={width} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** A cell's main text above its secondary text. */
 export function TwoLineCell({ title, subtitle }: { title: string; subtitle?: string }) {
   const styles = useStyles();
@@ -106,5 +128,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   header: { minHeight: sizes.touchTarget, backgroundColor: colors.card },
   body: { minHeight: sizes.driverButton, borderTopWidth: 1, borderTopColor: colors.border },
+  skeletonRow: { justifyContent: 'space-between' },
   line: { maxWidth: '100%' },
 }));

@@ -8,6 +8,9 @@ import { createStyles, fontFamilies, radius, sizes, spacing, typography, useThem
 
 import { selectAllText } from './selectAllText';
 
+export const SEARCH_DEBOUNCE_MS = 250;
+const MAX_SEARCH_LENGTH = 60;
+
 interface SearchFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** Accessible name and placeholder. */
   label: string;
@@ -33,6 +36,7 @@ export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
         placeholderTextColor={colors.textSecondary}
         autoComplete="off"
         autoCorrect={false}
+        maxLength={MAX_SEARCH_LENGTH}
         onFocus={(event) => {
           setIsFocused(true);
           selectAllText(event);

@@ -42,7 +42,7 @@ export function NavigationItem({ icon, label, isCurrent = false, ...props }: Nav
 const useStyles = createStyles(({ colors }) => ({
   item: { alignItems: 'center', minHeight: sizes.touchTarget, borderRadius: radius.small },
   inline: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
-  stacked: { gap: spacing.xs, paddingVertical: spacing.sm },
+  stacked: { gap: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
   hovered: { backgroundColor: colors.sheet },
   current: { backgroundColor: colors.accentSurface },
   label: { flexShrink: 1, maxWidth: '100%' },

@@ -11,6 +11,7 @@ import { AccountSettings } from '@/screens/Account/AccountSettings';
 import { useCurrentUser } from '@/stores/session';
 import { createStyles, spacing } from '@/theme';
 
+import { getFullName } from '../fullName';
 import type { ConsolePage } from './consolePage';
 import { NavigationItem } from './NavigationItem';
 import { useIsCompact } from './useIsCompact';
@@ -65,11 +66,7 @@ export function SideNavigation({ pages, currentPageName }: SideNavigationProps) 
         />
       </ScrollView>
       {isAccountOpen && (
-        <Dialog
-          isVisible
-          title={`${user.firstName} ${user.lastName}`}
-          onClose={() => setIsAccountOpen(false)}
-        >
+        <Dialog isVisible title={getFullName(user)} onClose={() => setIsAccountOpen(false)}>
           <Text variant="label" color="textSecondary">
             {t(`common:roles.${user.role}`)} · {user.email}
           </Text>

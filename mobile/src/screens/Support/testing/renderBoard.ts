@@ -30,6 +30,7 @@ export function mockConsole() {
   mockBoardOrders(() => []);
   mockGet('/support/order-counts', { attention: 0, inProgress: 0, upcoming: 0 });
   mockGet('/support/cities', [lyon]);
+  mockGet('/cities', []);
   mockGet('/support/drivers', []);
   mockGet(`${ORDER_PATH}/drivers`, [buildCandidate()]);
   mockGet(`${ORDER_PATH}/payments`, buildPayments());

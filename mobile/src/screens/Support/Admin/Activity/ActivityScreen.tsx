@@ -18,7 +18,8 @@ import { CityTable, DayTable } from './activityTables';
 import { MetricCharts, MetricChartsSkeleton } from './MetricCharts';
 import { ReceiptExportDialog } from './ReceiptExportDialog';
 
-const DAY_COUNTS = [7, 30, 90];
+const MAX_DAY_COUNT = 90;
+const DAY_COUNTS = [7, 30, MAX_DAY_COUNT];
 const DEFAULT_DAY_COUNT = 30;
 const VIEWS = ['charts', 'table'] as const;
 
@@ -35,7 +36,18 @@ export function ActivityScreen({ navigation, route }: AdminScreenProps<'Activity
 
   function renderActivity(activity: Activity) {
     if (activity.total.orderCount === 0) {
-      return <EmptyState title={t('activity.emptyTitle')} message={t('activity.emptyMessage')} />;
+      const isFiltered = dayCount < MAX_DAY_COUNT || cityId !== undefined;
+      const action = {
+        label: t('activity.showAll', { dayCount: MAX_DAY_COUNT }),
+        onPress: () => navigation.setParams({ days: String(MAX_DAY_COUNT), cityId: undefined }),
+      };
+      return (
+        <EmptyState
+          title={t('activity.emptyTitle')}
+          message={isFiltered ? t('activity.emptyMessage') : undefined}
+          action={isFiltered ? action : undefined}
+        />
+      );
     }
     return (
       <>

@@ -1,7 +1,7 @@
 const MAX_TICK_INTERVALS = 4;
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }

@@ -2,6 +2,7 @@ import type { ActivityFigures } from '@/api/generated';
 import { formatParisDate } from '@/utils/dates';
 import { formatNumber, NO_BREAK_SPACE } from '@/utils/locale';
 import { formatCents } from '@/utils/money';
+import { formatWholeEuros } from '@/utils/wholeEuros';
 
 import { MISSING_VALUE } from '../queries';
 
@@ -35,8 +36,7 @@ export const metrics: Metric[] = [
     minTickStep: 100,
     getValue: ({ revenueCents }) => revenueCents,
     formatValue: formatCents,
-    formatTick: (cents) =>
-      formatNumber(cents / 100, { style: 'currency', currency: 'EUR', maximumFractionDigits: 0 }),
+    formatTick: formatWholeEuros,
   },
   {
     name: 'wait',

@@ -12,7 +12,6 @@ import { HoverTouchable } from '../../components/HoverTouchable';
 import { SearchField } from '../../components/SearchField';
 import { NoMatchState } from '../components/NoMatchState';
 
-const MAX_SEARCH_LENGTH = 60;
 const SELECTED_ROW_OFFSET = 4 * sizes.iconButton;
 
 interface CityListProps {
@@ -42,7 +41,6 @@ export function CityList({ cities, selectedCityId, onSelect }: CityListProps) {
         <SearchField
           label={t('cities.search')}
           value={search}
-          maxLength={MAX_SEARCH_LENGTH}
           onChangeText={setSearch}
           onSubmitEditing={() => firstMatch && onSelect(firstMatch.id)}
         />

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { type StaffCity, updateCity } from '@/api/generated';
@@ -11,10 +11,11 @@ import { Notice } from '@/components/Notice';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 import { refreshCityQueries } from './cityCache';
 import { TariffList } from './TariffList';
+import { ZoneExport } from './ZoneExport';
 import { ZoneImport } from './ZoneImport';
 
 function ActivationButton({ city }: { city: StaffCity }) {
@@ -51,6 +52,7 @@ function ActivationButton({ city }: { city: StaffCity }) {
 
 export function CityPanel({ city }: { city: StaffCity }) {
   const { t } = useTranslation('admin');
+  const styles = useStyles();
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
@@ -65,6 +67,7 @@ export function CityPanel({ city }: { city: StaffCity }) {
         </View>
         {!city.active && <Notice tone="warning" message={t('cities.pausedNotice')} />}
         <SectionTitle>{t('zone.title')}</SectionTitle>
+        <ZoneExport city={city} />
         <ZoneImport city={city} />
         <SectionTitle>{t('tariffs.title')}</SectionTitle>
         <TariffList city={city} />
@@ -76,9 +79,14 @@ export function CityPanel({ city }: { city: StaffCity }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
-  footer: { padding: spacing.xl, paddingTop: spacing.md },
-});
+  footer: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

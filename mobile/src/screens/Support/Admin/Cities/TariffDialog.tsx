@@ -11,8 +11,9 @@ import { formatNumber } from '@/utils/locale';
 import { formatEuroInput } from '@/utils/money';
 
 import { ActionDialog } from '../../components/ActionDialog';
+import { FieldCaption } from '../../components/FieldCaption';
 import { FieldRow } from '../components/FieldRow';
-import { FieldCaption, FormNumberField } from '../components/formFields';
+import { FormNumberField } from '../components/formFields';
 import { createNumberSchema } from '../numberFields';
 import { refreshCityQueries } from './cityCache';
 

@@ -94,6 +94,6 @@ export function ZonePreviewDialog({
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },
+  caption: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.sm },
   map: { height: 340, borderRadius: radius.input, overflow: 'hidden' },
 });

@@ -16,8 +16,9 @@ import { showToast } from '@/components/Toast';
 import { useSubmit } from '@/hooks/useSubmit';
 
 import { ActionDialog } from '../../components/ActionDialog';
+import { FieldCaption } from '../../components/FieldCaption';
 import { FieldRow } from '../components/FieldRow';
-import { FieldCaption, FormDateField, FormNumberField } from '../components/formFields';
+import { FormDateField, FormNumberField } from '../components/formFields';
 import { refreshQueries } from '../queries';
 import { type DiscountFormValues, discountSchema, getDiscountFormValues } from './discountSchema';
 
@@ -60,6 +61,7 @@ export function DiscountDialog({ discount, onClose }: DiscountDialogProps) {
         {...fieldProps}
         name="code"
         label={t('discounts.code')}
+        autoFocus={!discount}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { formatCents } from '@/utils/money';
 
-import { type Column, DataTable, TwoLineCell } from '../../components/DataTable';
+import { type Column, DataTable, DataTableSkeleton, TwoLineCell } from '../../components/DataTable';
 import { LoadMoreButton } from '../../components/LoadMoreButton';
 import { PageLayout } from '../../components/PageLayout';
 import { formatBasisPoints } from '../numberFields';
@@ -56,7 +56,7 @@ export function DiscountsScreen() {
       subtitle={t('discounts.subtitle')}
       actions={<Button {...createAction} icon="plus" size="small" />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DataTableSkeleton />}>
         {({ pages }) => {
           const rows = pages.flatMap((page) => page.items);
           return rows.length > 0 ? (

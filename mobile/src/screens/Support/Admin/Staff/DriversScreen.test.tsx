@@ -107,7 +107,7 @@ describe('accounts', () => {
     await screen.findByText('Hugo Petit');
   });
 
-  function selectDialogCity(value: string) {
+  function selectLastCity(value: string) {
     fireEvent(screen.getAllByLabelText('City').at(-1)!, 'change', { target: { value } });
   }
 
@@ -118,12 +118,20 @@ describe('accounts', () => {
     expect(await screen.findAllByText('This field is required.')).toHaveLength(6);
   });
 
+  test('starts an invitation with the filtered city', async () => {
+    selectLastCity('nice');
+
+    pressButton('Invite a driver');
+
+    expect(screen.getAllByLabelText('City').at(-1)).toHaveProp('value', 'nice');
+  });
+
   test('moves a driver to another vehicle and city', async () => {
     const bodies = mockRequest('patch', '/admin/staff/hugo', driverAccount);
 
     pressButton('Manage Hugo Petit');
     fillFields({ Vehicle: ' Cyclo 9 ' });
-    selectDialogCity('nice');
+    selectLastCity('nice');
     pressButton('Save');
 
     await screen.findByText('Hugo Petit’s account is updated');

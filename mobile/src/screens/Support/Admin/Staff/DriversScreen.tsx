@@ -21,16 +21,19 @@ export function DriversScreen({ navigation, route }: AdminScreenProps<'Drivers'>
   const cityId = route.params?.cityId;
   const view = isAdmin && route.params?.view === 'accounts' ? 'accounts' : 'live';
 
-  function showAllAccounts() {
+  // The next invitation then starts with the same city.
+  function showCityAccounts(invitedCityId: string | undefined) {
     setSearch('');
-    navigation.setParams({ view: 'accounts', cityId: undefined });
+    navigation.setParams({ view: 'accounts', cityId: invitedCityId });
   }
 
   return (
     <PageLayout
       title={t('pages.drivers')}
       subtitle={t(`fleet.subtitles.${view}`)}
-      actions={isAdmin && <InviteButton kind="driver" onOpen={showAllAccounts} />}
+      actions={
+        isAdmin && <InviteButton kind="driver" cityId={cityId} onInvited={showCityAccounts} />
+      }
       toolbar={
         <>
           <StaffSearchField label={t('fleet.search')} value={search} onChangeText={setSearch} />

@@ -12,14 +12,14 @@ import { Text } from '@/components/Text';
 import { formatPhone, parsePhone } from '@/utils/phone';
 import { matchesSearch } from '@/utils/searchText';
 
-import { type Column, DataTable, TwoLineCell } from '../../components/DataTable';
+import { type Column, DataTable, DataTableSkeleton, TwoLineCell } from '../../components/DataTable';
 import { LoadMoreButton } from '../../components/LoadMoreButton';
 import { PhoneLink } from '../../components/PhoneLink';
+import { getFullName } from '../../fullName';
 import { liveQueryOptions } from '../../liveQueries';
 import { NoMatchState } from '../components/NoMatchState';
 import { MISSING_VALUE, useCityNameLookup } from '../queries';
 import { PositionAge } from './PositionAge';
-import { getFullName } from './staffQueries';
 
 const PAGE_SIZE = 50;
 
@@ -120,5 +120,9 @@ export function FleetTable({ search, cityId, onOpenOrder }: FleetTableProps) {
     );
   }
 
-  return <QueryState query={query}>{renderFleet}</QueryState>;
+  return (
+    <QueryState query={query} skeleton={<DataTableSkeleton />}>
+      {renderFleet}
+    </QueryState>
+  );
 }

@@ -12,7 +12,7 @@ export function OperatorsScreen() {
     <PageLayout
       title={t('pages.operators')}
       subtitle={t('staff.operatorsSubtitle')}
-      actions={<InviteButton kind="operator" onOpen={() => setSearch('')} />}
+      actions={<InviteButton kind="operator" onInvited={() => setSearch('')} />}
       toolbar={
         <StaffSearchField label={t('staff.search')} value={search} onChangeText={setSearch} />
       }

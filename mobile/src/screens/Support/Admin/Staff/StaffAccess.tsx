@@ -15,7 +15,8 @@ import { Text } from '@/components/Text';
 import { useCurrentUser } from '@/stores/session';
 import { createStyles, radius, spacing } from '@/theme';
 
-import { getFullName, getStaffErrorMessage, refreshStaffQueries } from './staffQueries';
+import { getFullName } from '../../fullName';
+import { getStaffErrorMessage, refreshStaffQueries } from './staffQueries';
 import { StaffStatusBadge } from './StaffStatusBadge';
 
 const accessRequests = {

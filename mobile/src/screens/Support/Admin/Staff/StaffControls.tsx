@@ -9,21 +9,24 @@ import { SearchField } from '../../components/SearchField';
 import { StaffDialog } from './StaffDialog';
 import type { StaffKind } from './staffQueries';
 
-export function InviteButton({ kind, onOpen }: { kind: StaffKind; onOpen: () => void }) {
+interface InviteButtonProps {
+  kind: StaffKind;
+  cityId?: string;
+  onInvited: (cityId: string | undefined) => void;
+}
+
+export function InviteButton(props: InviteButtonProps) {
   const { t } = useTranslation('admin');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
-        label={t(kind === 'driver' ? 'staff.inviteDriver' : 'staff.inviteOperator')}
+        label={t(props.kind === 'driver' ? 'staff.inviteDriver' : 'staff.inviteOperator')}
         icon="plus"
         size="small"
-        onPress={() => {
-          onOpen();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
-      {isOpen && <StaffDialog kind={kind} onClose={() => setIsOpen(false)} />}
+      {isOpen && <StaffDialog {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -15,10 +15,11 @@ import { emailInputProps } from '@/screens/Account/inputProps';
 import { languageNames } from '@/screens/Account/languages';
 
 import { ActionDialog } from '../../components/ActionDialog';
+import { getFullName } from '../../fullName';
 import { FieldRow } from '../components/FieldRow';
 import { FormSelectField } from '../components/formFields';
 import { StaffAccess } from './StaffAccess';
-import { getFullName, refreshStaffQueries, type StaffKind } from './staffQueries';
+import { refreshStaffQueries, type StaffKind } from './staffQueries';
 import { getStaffFormValues, type StaffFormValues, staffSchema } from './staffSchema';
 
 const DIALOG_WIDTH = 580;
@@ -30,10 +31,20 @@ interface StaffDialogProps {
   kind: StaffKind;
   /** The account to edit; without it, the dialog sends an invitation. */
   member?: StaffMember;
+  /** The city that an invitation starts with. */
+  cityId?: string;
+  /** Receives the city of an invited driver. */
+  onInvited?: (cityId: string | undefined) => void;
   onClose: () => void;
 }
 
-export function StaffDialog({ kind, member: initialMember, onClose }: StaffDialogProps) {
+export function StaffDialog({
+  kind,
+  member: initialMember,
+  cityId,
+  onInvited,
+  onClose,
+}: StaffDialogProps) {
   const { t } = useTranslation(['admin', 'common']);
   const [member, setMember] = useState(initialMember);
   const { data: cities = [], error: citiesError } = useQuery({
@@ -42,7 +53,7 @@ export function StaffDialog({ kind, member: initialMember, onClose }: StaffDialo
   });
   const form = useForm<StaffFormValues, unknown, z.output<typeof staffSchema>>({
     resolver: zodResolver(staffSchema),
-    defaultValues: getStaffFormValues(kind, initialMember),
+    defaultValues: getStaffFormValues(kind, initialMember, cityId),
   });
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
@@ -55,6 +66,7 @@ export function StaffDialog({ kind, member: initialMember, onClose }: StaffDialo
         ? t('staff.saved', { name: getFullName(body) })
         : t('staff.invitationSent', { email: body.email }),
     );
+    onInvited?.(body.role === 'driver' ? body.cityId : undefined);
     onClose();
   });
   // Autofill would offer the administrator's own details.
@@ -72,7 +84,12 @@ export function StaffDialog({ kind, member: initialMember, onClose }: StaffDialo
     >
       {member && <StaffAccess member={member} onChange={setMember} />}
       <FieldRow>
-        <FormTextField {...fieldProps} name="firstName" label={t('staff.firstName')} />
+        <FormTextField
+          {...fieldProps}
+          name="firstName"
+          label={t('staff.firstName')}
+          autoFocus={!member}
+        />
         <FormTextField {...fieldProps} name="lastName" label={t('staff.lastName')} />
       </FieldRow>
       <FormTextField

@@ -10,15 +10,15 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useCurrentUser } from '@/stores/session';
 import { formatPhone } from '@/utils/phone';
 
-import { type Column, DataTable, TwoLineCell } from '../../components/DataTable';
+import { type Column, DataTable, DataTableSkeleton, TwoLineCell } from '../../components/DataTable';
 import { LoadMoreButton } from '../../components/LoadMoreButton';
+import { SEARCH_DEBOUNCE_MS } from '../../components/SearchField';
+import { getFullName } from '../../fullName';
 import { NoMatchState } from '../components/NoMatchState';
 import { useCursorQuery } from '../queries';
 import { StaffDialog } from './StaffDialog';
-import { getFullName, type StaffKind } from './staffQueries';
+import { type StaffKind } from './staffQueries';
 import { StaffStatusBadge } from './StaffStatusBadge';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 const rolesByKind: Record<StaffKind, StaffMember['role'][]> = {
   driver: ['driver'],
@@ -95,7 +95,7 @@ export function StaffTable({ kind, search: typedSearch, cityId }: StaffTableProp
 
   return (
     <>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<DataTableSkeleton />}>
         {({ pages }) => renderMembers(pages.flatMap((page) => page.items))}
       </QueryState>
       <LoadMoreButton query={query} />

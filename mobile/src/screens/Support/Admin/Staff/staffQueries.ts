@@ -10,10 +10,6 @@ import { refreshQueries } from '../queries';
 
 export type StaffKind = 'driver' | 'operator';
 
-export function getFullName(person: { firstName: string; lastName: string }): string {
-  return `${person.firstName} ${person.lastName}`;
-}
-
 /** Includes the profile, because an administrator can edit their own account. */
 export function refreshStaffQueries(): Promise<void> {
   return refreshQueries(listStaffQueryKey(), listFleetDriversQueryKey(), getProfileQueryKey());

@@ -23,7 +23,11 @@ export const staffSchema = z.discriminatedUnion('role', [
 
 export type StaffFormValues = z.input<typeof staffSchema>;
 
-export function getStaffFormValues(kind: StaffKind, member?: StaffMember): StaffFormValues {
+export function getStaffFormValues(
+  kind: StaffKind,
+  member?: StaffMember,
+  cityId = '',
+): StaffFormValues {
   return {
     role: member?.role ?? (kind === 'driver' ? 'driver' : 'support'),
     firstName: member?.firstName ?? '',
@@ -31,7 +35,7 @@ export function getStaffFormValues(kind: StaffKind, member?: StaffMember): Staff
     email: member?.email ?? '',
     phone: member ? formatPhone(member.phone) : '',
     language: member?.language ?? 'fr',
-    cityId: member?.driver?.cityId ?? '',
+    cityId: member?.driver?.cityId ?? cityId,
     vehicleLabel: member?.driver?.vehicleLabel ?? '',
   };
 }

@@ -1,16 +1,14 @@
-import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { translateFieldError } from '@/api/errors';
 import { DateTimeField } from '@/components/DateTimeField';
-import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 import { formatDate, formatRelativeDateTime } from '@/utils/dates';
 
-import { Select } from '../../components/Select';
+import { SelectField } from '../../components/Select';
 
 const MAX_NUMBER_LENGTH = 14;
 
@@ -61,20 +59,10 @@ export function FormDateField<Values extends FieldValues, Output>({
   );
 }
 
-export function FieldCaption({ children }: { children: ReactNode }) {
-  return (
-    <Text variant="caption" color="textSecondary" style={styles.caption}>
-      {children}
-    </Text>
-  );
-}
-
 export function FormSelectField<Values extends FieldValues, Output>({
   control,
   name,
-  label,
-  hint,
-  options,
+  ...props
 }: BoundFieldProps<Values, Output> & {
   options: { value: string; label: string }[];
 }) {
@@ -83,17 +71,15 @@ export function FormSelectField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <View style={styles.choice}>
-      <FieldCaption>{label}</FieldCaption>
-      <Select label={label} options={options} value={value} onChange={onChange} />
-      <FieldError message={error && translateFieldError(error.message)} />
-      {hint !== undefined && <FieldCaption>{hint}</FieldCaption>}
-    </View>
+    <SelectField
+      {...props}
+      value={value}
+      error={error && translateFieldError(error.message)}
+      onChange={onChange}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   unit: { paddingRight: spacing.md },
-  choice: { gap: spacing.xs },
-  caption: { paddingHorizontal: spacing.xs },
 });

@@ -35,6 +35,22 @@ it('disables Save until something changes', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+it('chooses the first address when Enter precedes the results', async () => {
+  await openEditDialog();
+  const input = screen.getByDisplayValue(dropoff.address);
+
+  fireEvent.changeText(input, 'part dieu');
+  fireEvent(input, 'submitEditing');
+
+  expect(await screen.findByDisplayValue(station.address)).toBeOnTheScreen();
+});
+
+it('says why the time is locked', async () => {
+  await openEditDialog(buildSupportOrder({ lockedFields: ['scheduledAt'] }));
+
+  expect(screen.getByText(/the time can no longer change/)).toBeOnTheScreen();
+});
+
 it('saves a new address with the total that was shown', async () => {
   const bodies = mockRequest('put', ORDER_PATH, order);
   await openEditDialog();

@@ -13,19 +13,15 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useSubmit } from '@/hooks/useSubmit';
 import { type AddressField, type OrderDraft } from '@/stores/orderDraft';
 import { spacing } from '@/theme';
+import { isSameJson } from '@/utils/isSameJson';
 import { formatCents } from '@/utils/money';
 
 import { ActionDialog } from '../../components/ActionDialog';
+import { FieldCaption } from '../../components/FieldCaption';
 import type { OrderDialogProps } from '../orderAction';
 import { ConflictNotice } from './ConflictNotice';
 import { EditAddressField } from './EditAddressField';
-import {
-  buildTrip,
-  createEditDraft,
-  isSameJson,
-  rebaseDraft,
-  replacesHandoverCode,
-} from './editDraft';
+import { buildTrip, createEditDraft, rebaseDraft, replacesHandoverCode } from './editDraft';
 import { EditPrice } from './EditPrice';
 import { useBaseOrder } from './useBaseOrder';
 import { useEditPreview } from './useEditPreview';
@@ -35,6 +31,7 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
   const state = useBaseOrder(order, onClose);
   const { baseOrder, hasConflict } = state;
   const { lockedFields, scheduledAt, endedAt } = baseOrder;
+  const isTimeLocked = lockedFields.includes('scheduledAt');
   const baseDraft = createEditDraft(baseOrder);
   const form = useTripForm(baseDraft, scheduledAt);
   const { control } = form;
@@ -79,6 +76,7 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
         name={name}
         near={baseOrder.pickup}
         isLocked={lockedFields.includes(name)}
+        autoFocus={name === (lockedFields.includes('pickup') ? 'dropoff' : 'pickup')}
         previewError={getFieldErrors(preview.error)[name]}
         onSubmit={() => !isSubmitDisabled && submission.submit()}
       />
@@ -104,7 +102,10 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
         <View style={styles.form}>
           {renderAddressField('pickup')}
           {draft.type !== 'tour' && renderAddressField('dropoff')}
-          <ScheduleField control={control} disabled={lockedFields.includes('scheduledAt')} />
+          <View style={styles.schedule}>
+            <ScheduleField control={control} disabled={isTimeLocked} />
+            {isTimeLocked && <FieldCaption>{t('edit.timeLocked')}</FieldCaption>}
+          </View>
           <SegmentedControl
             label={t('edit.type')}
             options={zOrderType.options.map((value) => ({
@@ -138,5 +139,6 @@ export function EditOrderDialog({ order, onClose }: OrderDialogProps) {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.xxl },
   form: { flex: 3, gap: spacing.md },
+  schedule: { gap: spacing.xs },
   summary: { flex: 2, gap: spacing.md },
 });

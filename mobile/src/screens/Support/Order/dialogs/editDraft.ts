@@ -1,5 +1,7 @@
 import type { SupportOrder, Trip } from '@/api/generated';
+import { hasHandover } from '@/components/order/handover';
 import { buildQuoteRequest, copyOrder, type OrderDraft } from '@/stores/orderDraft';
+import { isSameJson } from '@/utils/isSameJson';
 import { formatPhone, parsePhone } from '@/utils/phone';
 
 export function createEditDraft(order: SupportOrder): OrderDraft {
@@ -20,14 +22,9 @@ export function buildTrip(draft: OrderDraft): Trip | null {
 
 /** The server replaces the hand-over code when the phone of the person who holds it changes. */
 export function replacesHandoverCode(order: SupportOrder, trip: Trip): boolean {
-  const hasHandover = trip.type === 'child' || trip.type === 'delivery';
   const newPhone = parsePhone(trip.meetContactPhone ?? trip.recipientPhone ?? '');
   const oldPhone = order.meetContactPhone ?? order.recipientPhone;
-  return hasHandover && order.handoverCode !== null && newPhone !== oldPhone;
-}
-
-export function isSameJson(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return hasHandover(trip.type) && order.handoverCode !== null && newPhone !== oldPhone;
 }
 
 /**
