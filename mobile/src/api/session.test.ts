@@ -5,6 +5,7 @@ import {
 
 import { readToken } from '@/storage/tokenStorage';
 import { useOrderDraftStore } from '@/stores/orderDraft';
+import { usePreferencesStore } from '@/stores/preferences';
 import { endSession } from '@/stores/session';
 import { mockGet, mockNetworkError, mockRequest } from '@/testing/server';
 import { buildUser } from '@/testing/users';
@@ -85,4 +86,13 @@ test.each([
   await signIn(user);
 
   expect(useOrderDraftStore.getState().draft.note).toBe(expectedNote);
+});
+
+test('keeps the displayed language at sign-in and saves it to the account', async () => {
+  const updates = mockRequest('patch', '/me', secondUser);
+
+  await signIn({ ...secondUser, language: 'fr' });
+
+  expect(usePreferencesStore.getState().language).toBe('en');
+  expect(updates).toEqual([{ language: 'en' }]);
 });

@@ -2,10 +2,16 @@ import { usePreferencesStore } from '@/stores/preferences';
 import { endSession, setAccessToken, setUser, type User, useSessionStore } from '@/stores/session';
 
 import { formatBearer } from './client';
-import { getProfile, revokeCurrentSession } from './generated';
+import { getProfile, revokeCurrentSession, updateProfile } from './generated';
 
 function getBearerHeaders(accessToken: string | null) {
   return { Authorization: formatBearer(accessToken) };
+}
+
+/** Emails follow the language that the user signed in with. A failure must not fail the sign-in. */
+async function saveDisplayedLanguage(user: User): Promise<void> {
+  const { language } = usePreferencesStore.getState();
+  if (language !== user.language) await updateProfile({ body: { language }, throwOnError: false });
 }
 
 export async function startSession(
@@ -15,8 +21,8 @@ export async function startSession(
   const { data: user } = await getProfile({ headers: getBearerHeaders(accessToken) });
   await setAccessToken(accessToken);
   useSessionStore.setState({ lastTransition: isNewAccount ? 'signedUp' : 'signedIn' });
-  usePreferencesStore.getState().setLanguage(user.language);
   await setUser(user);
+  await saveDisplayedLanguage(user);
 }
 
 /** Fetches the user of the current token into the session store. */
