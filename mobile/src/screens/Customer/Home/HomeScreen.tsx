@@ -53,7 +53,7 @@ export function HomeScreen({ navigation }: CustomerScreenProps<'Home'>) {
     <MapScreen
       testID="home"
       camera={camera}
-      showsRecenterButton={Boolean(city ?? center)}
+      showsRecenterButton={Boolean(framedCity ?? center)}
       onRecenter={() => void refreshDevicePosition()}
       topLeft={<HomeMenu />}
       topRight={
