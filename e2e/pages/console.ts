@@ -4,7 +4,7 @@ import { expect, type Scenario, type Translate } from '../fixtures';
 import type { Api } from '../fixtures/api';
 import type { Order, Orders } from '../fixtures/orders';
 
-export const CAPTURE_FAILED_CARD = '4000000000000341';
+const CAPTURE_FAILED_CARD = '4000000000000341';
 const MAX_CODE_ATTEMPTS = 5;
 
 export function getConsolePath(order: Order): string {

@@ -73,6 +73,7 @@ for (const [name, path] of Object.entries({ offer: '/', 'offer-overlay': '/drive
     const shift = await api.get<object>(driver, '/driver/shift');
     const offer = {
       ...order,
+      state: undefined,
       orderId: order.id,
       approachS: 180,
       offeredAt: new Date().toISOString(),

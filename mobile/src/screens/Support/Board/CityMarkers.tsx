@@ -4,7 +4,7 @@ import { OrderMarker } from '@/components/map';
 import { useIsCompact } from '../shell/useIsCompact';
 import { selectLabelledCities } from './cityLabels';
 
-const LABEL_CAPACITIES = { compact: 6, regular: 11 };
+const LABEL_CAPACITIES = { compact: 7, regular: 14 };
 
 interface CityMarkersProps {
   cities: StaffCity[];
