@@ -1,6 +1,5 @@
 import { type InfiniteData, infiniteQueryOptions, useQuery } from '@tanstack/react-query';
 
-import { getErrorStatus } from '@/api/errors';
 import {
   type CustomerOrder,
   listOrders,
@@ -40,10 +39,9 @@ export function isChargePending({ billStatus, needsCardUpdate }: CustomerOrder):
 export function useOrderQuery(orderId: string) {
   return useQuery({
     ...createOrderOptions(orderId),
-    refetchInterval: ({ state: { data, error } }) => {
-      const isFinal = data ? data.endedAt && !isChargePending(data) : getErrorStatus(error) === 404;
-      return isFinal ? false : POLL_INTERVAL_MS;
-    },
+    // Without data, each poll would replace the error state with the skeleton.
+    refetchInterval: ({ state: { data } }) =>
+      data && (data.endedAt === null || isChargePending(data)) ? POLL_INTERVAL_MS : false,
   });
 }
 
