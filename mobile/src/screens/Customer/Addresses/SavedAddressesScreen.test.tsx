@@ -135,9 +135,10 @@ describe('existing address', () => {
 
   test('deletes the address after confirmation', async () => {
     mockRequest('delete', `/me/addresses/${SAVED_HOME.id}`);
+    await pressButton('Delete the address');
+    // Set last, because the form's own refetch may still be pending and would remove the address.
     mockGet('/me/addresses', []);
 
-    await pressButton('Delete the address');
     await pressButton('Delete');
 
     expect(await screen.findByText('Your rides in two taps')).toBeOnTheScreen();
