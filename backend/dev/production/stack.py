@@ -4,7 +4,6 @@ Hyperswitch, OSRM, Addok and SMTP are local servers, reached through the product
 """
 
 import asyncio
-import os
 import re
 import shlex
 import shutil
@@ -55,6 +54,14 @@ def copy_image_files(destination: Path) -> None:
         (shutil.copytree if source.is_dir() else shutil.copy)(source, destination / name)
 
 
+def resolve_command(command: str) -> list[str]:
+    """Name the interpreter: `poetry -C backend sync` gives its scripts a relative shebang."""
+    program, *arguments = shlex.split(command)
+    if program == "python":
+        return [sys.executable, *arguments]
+    return [sys.executable, str(Path(sys.executable).with_name(program)), *arguments]
+
+
 class ProductionStack:
     def __init__(self, directory: Path, database_url: str, redis_url: str) -> None:
         self.directory = directory
@@ -103,14 +110,10 @@ class ProductionStack:
     def create_service(self, name: str, command: str | None = None) -> ManagedProcess:
         """`command` replaces the service's own, as in `docker compose run`."""
         service = load_compose_services()[name]
-        environment = {
-            **service["environment"],
-            **self.settings,
-            "PATH": os.pathsep.join([str(Path(sys.executable).parent), os.defpath]),
-        }
+        environment = {**service["environment"], **self.settings}
         if "HEARTBEAT_PATH" in environment:
             environment["HEARTBEAT_PATH"] = str(self.get_heartbeat_path(name))
-        arguments = shlex.split(command or service["command"])
+        arguments = resolve_command(command or service["command"])
         log_path = self.directory / f"{name}.log"
         return ManagedProcess(arguments, self.image_directory, log_path, environment)
 
