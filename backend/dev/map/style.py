@@ -123,5 +123,5 @@ def build_schematic_style(scheme: Scheme, geojson_url: str) -> JsonObject:
         "maxzoom": MIN_CITY_ZOOM,
         "paint": {"fill-color": PALETTES[scheme].water},
     }
-    source = {"type": "geojson", "data": geojson_url, "attribution": "Plan schématique"}
+    source = {"type": "geojson", "data": geojson_url, "attribution": "© Cabriole"}
     return build_style(PALETTES[scheme], source, [sea, *layers])
