@@ -17,6 +17,9 @@ import type { MapViewProps } from './types';
 import { useCameraControl } from './useCameraControl';
 import { useMapStyle } from './useMapStyle';
 
+// Animating from the whole country to a street loads and draws tiles at every zoom in between.
+const MAX_ANIMATED_ZOOM_CHANGE = 5;
+
 function createMap(container: HTMLElement): MapLibreMap {
   const map = new MapLibreMap({
     container,
@@ -70,7 +73,13 @@ export function MapView(props: MapViewProps) {
       if (!map || !size) return;
       const { lat, lon, zoom } = calculateViewport(props.camera, getVisibleSize(size, padding));
       isPositioned.current = true;
-      map.easeTo({ center: [lon, lat], zoom, offset: centerOffset, duration });
+      const isJump = Math.abs(zoom - map.getZoom()) > MAX_ANIMATED_ZOOM_CHANGE;
+      map.easeTo({
+        center: [lon, lat],
+        zoom,
+        offset: centerOffset,
+        duration: isJump ? 0 : duration,
+      });
     },
   });
 
