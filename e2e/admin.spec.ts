@@ -14,6 +14,7 @@ import {
   importZoneFile,
   pressDialogButton,
 } from './pages/admin';
+import { waitForFocusTrap } from './pages/console';
 
 interface Quote {
   totalCents: number;
@@ -75,6 +76,7 @@ test.describe('staff', () => {
     const page = await openAdminPage('/admin/operators');
     await getButton(page, 'Invite an operator').press('Enter');
     await expect(getDialog(page).getByLabel('First name')).toBeFocused();
+    await waitForFocusTrap(page);
     for (const text of ['Lina', 'Faure', email]) {
       await page.keyboard.type(text);
       await page.keyboard.press('Tab');

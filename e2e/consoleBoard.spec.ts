@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { expect } from './fixtures';
 import { test } from './fixtures/console';
-import { getConsolePath, lockCode } from './pages/console';
+import { getConsolePath, lockCode, waitForFocusTrap } from './pages/console';
 import { TOMORROW } from './pages/ordering';
 
 /** Returns the five digit pairs of a number in a range reserved for fiction. */
@@ -132,6 +132,7 @@ test('finds and changes an order with the keyboard alone', async ({ orders, open
   await expect(operator.panel).toContainText(order.orderReference);
   await keyboard.press('e');
   await expect(operator.dialog.getByRole('textbox', { name: 'Pickup' })).toBeFocused();
+  await waitForFocusTrap(operator.page);
   await keyboard.press('Tab');
   await keyboard.type('gare part dieu');
   await expect(operator.dialog.getByRole('button', { name: 'Gare Part-Dieu' })).toBeVisible();

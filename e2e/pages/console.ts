@@ -98,3 +98,14 @@ export async function createFlaggedOrder(api: Api, orders: Orders): Promise<Scen
   }
   return scenario;
 }
+
+/**
+ * react-native-web arms a dialog's focus trap just after painting it. A Tab pressed before that
+ * frame ends sends the focus to the backdrop, and a software-rendered frame can last 200 ms.
+ */
+export async function waitForFocusTrap(page: Page): Promise<void> {
+  await page.getByRole('dialog').waitFor();
+  await page.evaluate(
+    'new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 })))',
+  );
+}

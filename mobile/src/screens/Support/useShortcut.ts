@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 /** Calls `handler` on `key`, unless it is typed in a field, with a modifier or under a dialog. */
 export function useShortcut(key: string, handler: () => void, isEnabled = true): void {
@@ -11,7 +11,8 @@ export function useShortcut(key: string, handler: () => void, isEnabled = true):
     handler();
   });
 
-  useEffect(() => {
+  // Before the paint, so that a key pressed as soon as the screen shows is not lost.
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent) => handleKeyDown(event);
     window.addEventListener('keydown', listener);
     return () => window.removeEventListener('keydown', listener);
